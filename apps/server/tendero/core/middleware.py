@@ -1,0 +1,39 @@
+import logging
+from collections.abc import Callable
+
+from django.db import InterfaceError, OperationalError
+from django.http import HttpRequest, HttpResponse
+from django.utils.deprecation import MiddlewareMixin
+from rest_framework import status
+
+from tendero.core.error_responses import build_json_error
+from tendero.core.errors import ErrorCode
+from tendero.core.tenancy import bypass_row_security
+
+logger = logging.getLogger(__name__)
+
+Handler = Callable[[HttpRequest], HttpResponse]
+
+
+def bypass_row_security_for_admin(get_response: Handler) -> Handler:
+    """Let the provider's admin see every tenant. This is middleware because admin templates render after the view."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        if not request.path_info.startswith("/admin/"):
+            return get_response(request)
+        with bypass_row_security():
+            return get_response(request)
+
+    return handle_request
+
+
+class DatabaseOutageMiddleware(MiddlewareMixin):
+    """Answers 503 when PostgreSQL is unreachable. ATOMIC_REQUESTS connects before the API's exception handler runs."""
+
+    def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
+        if not isinstance(exception, OperationalError | InterfaceError):
+            return None
+        logger.error("Database request failed: %s", exception)
+        return build_json_error(
+            status.HTTP_503_SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"
+        )
