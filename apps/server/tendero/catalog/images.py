@@ -1,0 +1,53 @@
+"""Validates an uploaded JPEG and encodes the stored image and its thumbnail."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from django.core.files.uploadedfile import UploadedFile
+from PIL import Image, ImageOps
+
+from tendero.core.errors import FieldError, PayloadTooLargeError
+
+MAX_PHOTO_BYTES = 10 * 2**20
+MAX_PHOTO_MEGAPIXELS = 50
+MAX_PHOTO_SIDE_PIXELS = 1600
+PHOTO_QUALITY = 85
+# Random noise, the worst case, encodes to less than 25 kB at this size and quality.
+THUMBNAIL_SIDE_PIXELS = 176
+THUMBNAIL_QUALITY = 75
+
+
+@dataclass(frozen=True)
+class ProcessedPhoto:
+    image_bytes: bytes
+    thumbnail_bytes: bytes
+
+
+def process_photo(file: "UploadedFile[bytes]") -> ProcessedPhoto:
+    """Return `file` upright, scaled down to MAX_PHOTO_SIDE_PIXELS and without metadata."""
+    if (file.size or 0) > MAX_PHOTO_BYTES:
+        raise PayloadTooLargeError("photo", MAX_PHOTO_BYTES)
+    try:
+        image = _decode_jpeg(file)
+    except Image.DecompressionBombError as error:
+        raise FieldError("photo", "too_many_pixels", f"must not exceed {MAX_PHOTO_MEGAPIXELS} megapixels") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise FieldError("photo", "invalid_image", "must be a complete JPEG image") from error
+    thumbnail = ImageOps.fit(image, (THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS))
+    return ProcessedPhoto(_encode_jpeg(image, PHOTO_QUALITY), _encode_jpeg(thumbnail, THUMBNAIL_QUALITY))
+
+
+def _decode_jpeg(file: "UploadedFile[bytes]") -> Image.Image:
+    with Image.open(file, formats=["JPEG"]) as source:
+        if source.width * source.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
+            raise Image.DecompressionBombError
+        source.thumbnail((MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS), reducing_gap=1.0)
+        image = ImageOps.exif_transpose(source).convert("RGB")
+    image.info.clear()
+    return image
+
+
+def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, "JPEG", quality=quality)
+    return buffer.getvalue()

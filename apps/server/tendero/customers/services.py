@@ -1,0 +1,38 @@
+import secrets
+from typing import Any
+
+from tendero.accounts.models import Business
+from tendero.core.tenancy import bypass_row_security
+from tendero.core.text import compute_digest
+from tendero.customers.models import Customer
+from tendero.customers.phones import parse_phone
+
+
+def create_customer(*, business: Business, values: dict[str, Any]) -> tuple[Customer, str]:
+    """Return the new customer and its storefront token, which is stored only as a digest."""
+    token = secrets.token_urlsafe(32)
+    customer = Customer(business=business, token_digest=compute_digest(token))
+    _apply_values(customer, values)
+    customer.save(force_insert=True)
+    return customer, token
+
+
+def update_customer(*, customer: Customer, values: dict[str, Any]) -> Customer:
+    locked_customer = Customer.objects.select_for_update(no_key=True).get(id=customer.id)
+    _apply_values(locked_customer, values)
+    locked_customer.save()
+    return locked_customer
+
+
+def find_customer_by_token(token: str) -> Customer | None:
+    with bypass_row_security():
+        return Customer.objects.select_related("business").filter(token_digest=compute_digest(token)).first()
+
+
+def _apply_values(customer: Customer, values: dict[str, Any]) -> None:
+    for field_name, value in values.items():
+        setattr(customer, field_name, value)
+    if "phone" in values:
+        customer.phone = parse_phone(values["phone"], customer.business.country)
+    customer.push_token = customer.push_token or None
+    customer.update_derived_fields()
