@@ -1,0 +1,60 @@
+import re
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Count, F, Q, QuerySet
+
+from tendero.accounts.models import Business
+from tendero.core.dates import get_day_start, get_next_day_start
+from tendero.customers.selectors import list_customers_by_name
+from tendero.orders.models import Order, OrderItem, OrderStatus, OrderStatusChange
+
+ORDER_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
+LIST_FIELDS = ["number", "channel", "status", "total", "item_count", "created_at", "updated_at", "customer__full_name"]
+
+
+def list_orders(
+    *,
+    business: Business,
+    status: str | None = None,
+    date_from: date | None = None,
+    date_to: date | None = None,
+    customer_id: UUID | None = None,
+    search: str = "",
+) -> QuerySet[Order]:
+    condition = Q(business=business)
+    if status is not None:
+        condition &= Q(status=status)
+    if date_from is not None:
+        condition &= Q(created_at__gte=get_day_start(date_from))
+    if date_to is not None:
+        condition &= Q(created_at__lt=get_next_day_start(date_to))
+    if customer_id is not None:
+        condition &= Q(customer_id=customer_id)
+    if number_match := ORDER_NUMBER_PATTERN.fullmatch(search):
+        condition &= Q(number=int(number_match[1]))
+    elif search:
+        condition &= Q(customer__in=list_customers_by_name(business=business, search=search))
+    orders = Order.objects.filter(condition).select_related("customer").only(*LIST_FIELDS)
+    return orders.order_by("-created_at", "-number")
+
+
+def get_detailed_orders(business: Business) -> QuerySet[Order]:
+    return Order.objects.filter(business=business).select_related("customer")
+
+
+def list_order_items(order: Order) -> QuerySet[OrderItem]:
+    return OrderItem.objects.filter(order_id=order.id).annotate(photos=F("product__photos"))
+
+
+def list_status_changes(order: Order) -> QuerySet[OrderStatusChange]:
+    return OrderStatusChange.objects.filter(order_id=order.id).annotate(member_name=F("member__display_name"))
+
+
+def get_order_summary(business: Business) -> dict[str, Any]:
+    open_orders = Order.objects.filter(business=business, status__in=[OrderStatus.PENDING, OrderStatus.IN_TRANSIT])
+    return open_orders.aggregate(
+        pending_count=Count("status", filter=Q(status=OrderStatus.PENDING)),
+        in_transit_count=Count("status", filter=Q(status=OrderStatus.IN_TRANSIT)),
+    )
