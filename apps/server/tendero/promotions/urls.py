@@ -1,0 +1,7 @@
+from tendero.core.views import create_router
+from tendero.promotions.views import PromotionViewSet
+
+router = create_router()
+router.register("promotions", PromotionViewSet, basename="promotion")
+
+urlpatterns = router.urls

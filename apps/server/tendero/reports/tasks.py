@@ -1,0 +1,20 @@
+from celery import shared_task
+
+from tendero.core.jobs import recover_jobs, run_job
+from tendero.reports.models import ReportExport
+from tendero.reports.services import BUILD_TASK_NAME, delete_expired_export_files, write_export_file
+
+
+@shared_task
+def build_export(business_id: str, export_id: str) -> None:
+    run_job(ReportExport.objects.all(), business_id, export_id, write_export_file)
+
+
+@shared_task
+def recover_exports() -> None:
+    recover_jobs(ReportExport.objects.all(), BUILD_TASK_NAME)
+
+
+@shared_task
+def delete_expired_exports() -> None:
+    delete_expired_export_files()
