@@ -1,0 +1,3 @@
+import { runPython } from './processes';
+
+runPython(['manage.py', ...process.argv.slice(2)]);
