@@ -45,6 +45,7 @@ INSTALLED_APPS = [
     "tendero.orders",
     "tendero.promotions",
     "tendero.reports",
+    "tendero.spreadsheets",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -131,10 +132,12 @@ CELERY_BEAT_SCHEDULE = {
         "tendero.accounts.tasks.recover_emails": JOB_RECOVERY_INTERVAL_SECONDS,
         "tendero.promotions.tasks.recover_promotions": JOB_RECOVERY_INTERVAL_SECONDS,
         "tendero.reports.tasks.recover_exports": JOB_RECOVERY_INTERVAL_SECONDS,
+        "tendero.spreadsheets.tasks.recover_imports": JOB_RECOVERY_INTERVAL_SECONDS,
         "tendero.orders.tasks.send_pending_order_reminders": 60,
         "tendero.core.tasks.delete_expired_records": 3600,
         "tendero.accounts.tasks.delete_expired_tokens": 3600,
         "tendero.reports.tasks.delete_expired_exports": 3600,
+        "tendero.spreadsheets.tasks.delete_expired_imports": 3600,
         "tendero.catalog.tasks.delete_orphaned_photos": 24 * 3600,
     }.items()
 }

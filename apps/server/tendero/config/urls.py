@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("tendero.customers.urls")),
     path("", include("tendero.promotions.urls")),
     path("", include("tendero.reports.urls")),
+    path("", include("tendero.spreadsheets.urls")),
     path("", include("tendero.accounts.urls")),
     path("", include("tendero.realtime.urls")),
     path("storefront/", include("tendero.storefront.urls")),

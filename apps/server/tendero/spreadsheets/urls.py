@@ -1,0 +1,5 @@
+from tendero.core.views import create_router
+
+router = create_router()
+
+urlpatterns = router.urls
