@@ -25,11 +25,7 @@ def add_member(*, business: Business, email: str, permissions: list[str], role: 
         account=account,
         defaults={"display_name": account.name, "role": role, "permissions": sorted(set(permissions)), "active": True},
     )
-    queue_email(
-        account=account,
-        kind=EmailKind.WELCOME,
-        context={"business_name": business.name, "invite_code": business.invite_code},
-    )
+    queue_email(account=account, kind=EmailKind.WELCOME, context={"business_id": str(business.id)})
     return member
 
 
