@@ -68,6 +68,10 @@ class Account(AbstractBaseUser):
     USERNAME_FIELD = "email"
     REQUIRED_FIELDS: ClassVar[list[str]] = ["name"]
 
+    def clean(self) -> None:
+        """Normalize before the uniqueness check, so that emails that differ only in case are duplicates."""
+        self.email = normalize_email(self.email)
+
     def has_perm(self, perm: str, obj: Any = None) -> bool:
         return self.is_active and self.is_staff
 

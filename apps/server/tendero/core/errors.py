@@ -54,6 +54,7 @@ class ConflictError(APIException):
 
     def __init__(self, code: ErrorCode, message: str) -> None:
         super().__init__(message, code=code)
+        self.message = message
 
 
 class PayloadTooLargeError(APIException):

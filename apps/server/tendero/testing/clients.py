@@ -22,8 +22,12 @@ class ApiClient(APIClient):
             return super().request(**kwargs)
 
 
+def create_account_client(account):
+    return ApiClient(create_token(account=account))
+
+
 def create_member_client(member):
-    return ApiClient(create_token(account=member.account))
+    return create_account_client(member.account)
 
 
 def create_staff_client(business, *permissions):

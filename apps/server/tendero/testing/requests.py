@@ -5,7 +5,14 @@ from threading import Barrier
 
 from django.db import connection
 
+from tendero.testing.clients import ApiClient
+from tendero.testing.factories import FACTORY_PASSWORD
 from tendero.testing.roles import use_database_role
+
+
+def sign_in(email, password=FACTORY_PASSWORD, client_address="127.0.0.1", **fields):
+    body = {"email": email, "password": password, **fields}
+    return ApiClient().post("/auth/login", body, REMOTE_ADDR=client_address)
 
 
 def place_order(customer_client, *lines, headers=None, **fields):
@@ -16,6 +23,10 @@ def place_order(customer_client, *lines, headers=None, **fields):
 
 def change_status(member_client, order_id, expected_status, status):
     return member_client.post(f"/orders/{order_id}/status", {"expected_status": expected_status, "status": status})
+
+
+def get_status_and_code(response):
+    return response.status_code, response.json()["code"]
 
 
 def get_field_error_codes(response):

@@ -11,7 +11,9 @@ from tendero.accounts.models import Account, EmailKind, Language, normalize_emai
 from tendero.accounts.services.emails import queue_email
 from tendero.accounts.services.sessions import Session, revoke_account_tokens
 from tendero.core.events import publish_access_change
+from tendero.core.locks import acquire_lock
 from tendero.core.rate_limits import RateLimit
+from tendero.core.tenancy import bypass_row_security
 
 RESET_EMAIL_LIMIT = RateLimit("reset emails per account", max_count=5, window=timedelta(hours=1))
 
@@ -22,11 +24,32 @@ def create_account(*, email: str, name: str, password: str | None = None, langua
     if password is not None:
         validate_password(password, account)
     account.set_password(password)
-    account.full_clean()
+    _validate_account(account)
     account.save()
     if password is None:
         queue_email(account=account, kind=EmailKind.SET_PASSWORD)
     return account
+
+
+def update_account(*, account: Account, email: str, name: str, language: str, is_active: bool) -> Account:
+    """Apply the provider's corrections. A new `email` invalidates the password links sent to the previous one."""
+    account.email = normalize_email(email)
+    account.name = name.strip()
+    account.language = language
+    _validate_account(account)
+    account.save(update_fields=["email", "name", "language"])
+    with bypass_row_security():
+        account.memberships.filter(active=True).update(display_name=account.name)
+    set_account_enabled(account=account, is_enabled=is_active)
+    publish_access_change(account.id)
+    return account
+
+
+def send_password_link(*, account: Account) -> None:
+    if not account.is_active:
+        raise ValidationError(f"The account {account.email} is disabled.")
+    kind = EmailKind.RESET_PASSWORD if account.has_usable_password() else EmailKind.SET_PASSWORD
+    queue_email(account=account, kind=kind)
 
 
 def set_account_enabled(*, account: Account, is_enabled: bool) -> None:
@@ -81,3 +104,9 @@ def request_password_reset(*, email: str) -> None:
     RESET_EMAIL_LIMIT.record_attempt(email)
     if account := Account.objects.filter(email=email, is_active=True).first():
         queue_email(account=account, kind=EmailKind.RESET_PASSWORD)
+
+
+def _validate_account(account: Account) -> None:
+    # Without the lock, two concurrent requests with one email would both pass the uniqueness check.
+    acquire_lock("account_email", account.email)
+    account.full_clean()

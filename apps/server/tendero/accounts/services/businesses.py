@@ -1,5 +1,6 @@
 from tendero.accounts.models import Business, Role, generate_invite_code
-from tendero.accounts.services.members import add_member
+from tendero.accounts.services.members import add_member, get_active_members
+from tendero.core.events import publish_access_change
 from tendero.core.tenancy import bypass_row_security, use_tenant
 
 
@@ -15,6 +16,18 @@ def create_business(*, name: str, currency: str, country: str, timezone: str, ow
         business.full_clean()
         business.save()
         add_member(business=business, email=owner_email, role=Role.OWNER, permissions=[])
+    return business
+
+
+def update_business(*, business: Business, name: str, currency: str, country: str, timezone: str) -> Business:
+    business.name = name
+    business.currency = currency
+    business.country = country
+    business.timezone = timezone
+    business.full_clean()
+    business.save(update_fields=["name", "currency", "country", "timezone"])
+    for member in get_active_members(business):
+        publish_access_change(member.account_id)
     return business
 
 

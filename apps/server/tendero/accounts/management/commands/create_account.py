@@ -2,9 +2,10 @@ import sys
 from typing import Any
 
 from django.core.exceptions import ValidationError
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import BaseCommand, CommandParser
 from django.db import transaction
 
+from tendero.accounts.management.errors import build_command_error
 from tendero.accounts.models import Language
 from tendero.accounts.services.accounts import create_account
 
@@ -26,5 +27,5 @@ class Command(BaseCommand):
                 email=options["email"], name=options["name"], password=password, language=options["language"]
             )
         except ValidationError as error:
-            raise CommandError(" ".join(error.messages)) from error
+            raise build_command_error(error) from error
         self.stdout.write(f"Created account {account.email}")

@@ -3,6 +3,7 @@ from typing import Any
 from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
+from tendero.accounts.management.errors import build_command_error
 from tendero.accounts.services.businesses import create_business
 from tendero.core.errors import FieldError
 
@@ -27,7 +28,7 @@ class Command(BaseCommand):
                 owner_email=options["owner_email"],
             )
         except ValidationError as error:
-            raise CommandError(" ".join(error.messages)) from error
+            raise build_command_error(error) from error
         except FieldError as error:
             raise CommandError(f"--owner-email {options['owner_email']}: {error.message}") from error
         self.stdout.write(f"Created business {business.name} with invitation code {business.invite_code}")
