@@ -916,6 +916,215 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /product-export:
+    get:
+      operationId: product_export_retrieve
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - es
+          type: string
+          minLength: 1
+      tags:
+      - product-export
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-imports:
+    post:
+      operationId: product_imports_create
+      tags:
+      - product-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-imports/{id}:
+    get:
+      operationId: product_imports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - product-imports
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: product_imports_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - product-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedImportOptionsRequest'
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-imports/{id}/confirm:
+    post:
+      operationId: product_imports_confirm_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - product-imports
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /product-imports/{id}/problems:
+    get:
+      operationId: product_imports_problems_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - product-imports
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedImportProblemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /products:
     get:
       operationId: products_list
@@ -2239,6 +2448,11 @@ components:
       required:
       - date
       - total
+    DecimalMark:
+      enum:
+      - .
+      - ','
+      type: string
     Error:
       type: object
       properties:
@@ -2306,6 +2520,297 @@ components:
       required:
       - database
       - redis
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        letter:
+          type: string
+        header:
+          type: string
+          description: Empty if the column has no header.
+        sample_values:
+          type: array
+          items:
+            type: string
+      required:
+      - header
+      - index
+      - letter
+      - sample_values
+    ImportCounts:
+      type: object
+      properties:
+        new:
+          type: integer
+        changed:
+          type: integer
+        unchanged:
+          type: integer
+        skipped:
+          type: integer
+        error:
+          type: integer
+      required:
+      - changed
+      - error
+      - new
+      - skipped
+      - unchanged
+    ImportMapping:
+      type: object
+      description: The column index, or null, of each product field. `variant` is
+        appended to the name.
+      properties:
+        id:
+          type: integer
+          minimum: 0
+          nullable: true
+        name:
+          type: integer
+          minimum: 0
+          nullable: true
+        variant:
+          type: integer
+          minimum: 0
+          nullable: true
+        category:
+          type: integer
+          minimum: 0
+          nullable: true
+        barcode:
+          type: integer
+          minimum: 0
+          nullable: true
+        cost_price:
+          type: integer
+          minimum: 0
+          nullable: true
+        sale_price:
+          type: integer
+          minimum: 0
+          nullable: true
+        stock:
+          type: integer
+          minimum: 0
+          nullable: true
+        low_stock_threshold:
+          type: integer
+          minimum: 0
+          nullable: true
+        active:
+          type: integer
+          minimum: 0
+          nullable: true
+      required:
+      - active
+      - barcode
+      - category
+      - cost_price
+      - id
+      - low_stock_threshold
+      - name
+      - sale_price
+      - stock
+      - variant
+    ImportMappingChangeRequest:
+      type: object
+      description: An omitted field keeps its column.
+      properties:
+        id:
+          type: integer
+          minimum: 0
+          nullable: true
+        name:
+          type: integer
+          minimum: 0
+          nullable: true
+        variant:
+          type: integer
+          minimum: 0
+          nullable: true
+        category:
+          type: integer
+          minimum: 0
+          nullable: true
+        barcode:
+          type: integer
+          minimum: 0
+          nullable: true
+        cost_price:
+          type: integer
+          minimum: 0
+          nullable: true
+        sale_price:
+          type: integer
+          minimum: 0
+          nullable: true
+        stock:
+          type: integer
+          minimum: 0
+          nullable: true
+        low_stock_threshold:
+          type: integer
+          minimum: 0
+          nullable: true
+        active:
+          type: integer
+          minimum: 0
+          nullable: true
+    ImportPreview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        file_name:
+          type: string
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        sheet_name:
+          type: string
+          nullable: true
+          description: The one sheet that is read. Null for a .csv file.
+        sheet_names:
+          type: array
+          items:
+            type: string
+          description: The sheets with content. If there are several, offer the choice.
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        mapping:
+          $ref: '#/components/schemas/ImportMapping'
+        decimal_mark:
+          nullable: true
+          description: The member's answer.
+          oneOf:
+          - $ref: '#/components/schemas/DecimalMark'
+          - $ref: '#/components/schemas/Null'
+        number_question:
+          allOf:
+          - $ref: '#/components/schemas/NumberQuestion'
+          nullable: true
+          description: Blocks confirmation until decimal_mark is set to that of one
+            of its readings.
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+          description: The first 50; the problems route lists them all.
+        sample_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSampleRow'
+          description: Up to 5 new products, then up to 5 changed ones.
+        new_category_names:
+          type: array
+          items:
+            type: string
+        ignored_stock_count:
+          type: integer
+          description: Existing products whose stock differs from the file's. An import
+            sets only opening stock.
+      required:
+      - columns
+      - counts
+      - decimal_mark
+      - file_name
+      - id
+      - ignored_stock_count
+      - mapping
+      - new_category_names
+      - number_question
+      - problems
+      - sample_rows
+      - sheet_name
+      - sheet_names
+      - status
+    ImportProblem:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        cell:
+          type: string
+          nullable: true
+          description: Such as "D7". Null if no single cell is the cause.
+        value:
+          type: string
+        product_name:
+          type: string
+        problem_code:
+          $ref: '#/components/schemas/ProblemCode'
+        is_skipped:
+          type: boolean
+          description: True for a skipped row, false for a row in error.
+      required:
+      - cell
+      - is_skipped
+      - problem_code
+      - product_name
+      - row_number
+      - value
+    ImportSampleRow:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        old_values:
+          allOf:
+          - $ref: '#/components/schemas/ImportValues'
+          nullable: true
+          description: Null for a new product.
+        new_values:
+          $ref: '#/components/schemas/ImportValues'
+      required:
+      - new_values
+      - old_values
+      - row_number
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: 'A .csv or .xlsx file of at most 10 MB (else 413). Error codes:
+            empty, unsupported_file, malformed_csv, too_many_rows, too_many_columns,
+            workbook_too_large.'
+      required:
+      - file
+    ImportValues:
+      type: object
+      properties:
+        name:
+          type: string
+        category:
+          type: string
+          description: The category's name, or empty.
+        barcode:
+          type: string
+        cost_price:
+          type: string
+        sale_price:
+          type: string
+        stock:
+          type: integer
+        low_stock_threshold:
+          type: integer
+        active:
+          type: boolean
+      required:
+      - active
+      - barcode
+      - category
+      - cost_price
+      - low_stock_threshold
+      - name
+      - sale_price
+      - stock
     InventoryReport:
       type: object
       properties:
@@ -2546,6 +3051,35 @@ components:
     'Null':
       enum:
       - null
+    NumberQuestion:
+      type: object
+      properties:
+        cell:
+          type: string
+        value:
+          type: string
+        product_name:
+          type: string
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/NumberReading'
+      required:
+      - cell
+      - product_name
+      - readings
+      - value
+    NumberReading:
+      type: object
+      properties:
+        decimal_mark:
+          $ref: '#/components/schemas/DecimalMark'
+        number:
+          type: string
+          description: With a decimal point and no grouping, such as "12.5" or "12500".
+      required:
+      - decimal_mark
+      - number
     Order:
       type: object
       properties:
@@ -2828,6 +3362,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedImportProblemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedOrderList:
       type: object
       required:
@@ -2987,6 +3535,18 @@ components:
           type: string
           nullable: true
           maxLength: 512
+    PatchedImportOptionsRequest:
+      type: object
+      properties:
+        mapping:
+          $ref: '#/components/schemas/ImportMappingChangeRequest'
+        decimal_mark:
+          $ref: '#/components/schemas/DecimalMark'
+        sheet_name:
+          type: string
+          minLength: 1
+          description: Choosing another sheet resets mapping and decimal_mark.
+          maxLength: 200
     PatchedMemberChangeRequest:
       type: object
       properties:
@@ -3102,6 +3662,29 @@ components:
       - date_from
       - date_to
       - total_sales
+    ProblemCode:
+      enum:
+      - missing_name
+      - missing_price
+      - text_too_long
+      - invalid_number
+      - ambiguous_number
+      - negative_number
+      - number_too_large
+      - too_many_decimals
+      - not_an_integer
+      - invalid_boolean
+      - invalid_id
+      - rounded_barcode
+      - formula_error
+      - extra_cells
+      - ambiguous_match
+      - conflicting_rows
+      - duplicate_row
+      - no_product_data
+      - variant_parent
+      - above_header
+      type: string
     Product:
       type: object
       description: Omits cost_price unless the context has `can_see_costs`.
@@ -3179,6 +3762,27 @@ components:
       enum:
       - stock.changed
       type: string
+    ProductImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        file_name:
+          type: string
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        progress_percent:
+          type: integer
+          readOnly: true
+      required:
+      - counts
+      - file_name
+      - id
+      - progress_percent
+      - status
     ProductInputRequest:
       type: object
       properties:

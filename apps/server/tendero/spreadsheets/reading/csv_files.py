@@ -1,0 +1,48 @@
+import csv
+import re
+from collections.abc import Iterator
+from io import StringIO
+from itertools import islice
+
+from charset_normalizer import from_bytes
+
+from tendero.core.errors import FieldError
+from tendero.spreadsheets.reading import tables
+
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The comma is last so that it loses a tie: in "Café;3,50" it is a decimal mark.
+DELIMITERS = "\t;|,"
+DELIMITER_DECLARATION = re.compile(rf'"?sep=([{DELIMITERS}])[^\r\n]*(?:\r\n|\r|\n)', re.IGNORECASE)
+DELIMITER_SAMPLE_LENGTH = 50_000
+
+
+def read_csv(content: bytes) -> tables.Table:
+    decoded_content = from_bytes(content, cp_isolation=ENCODINGS).best()
+    if decoded_content is None:
+        raise tables.UnsupportedFileError
+    text = str(decoded_content)
+    if declaration := DELIMITER_DECLARATION.match(text):
+        # Excel hides this line, so it has no row number.
+        text, delimiter = text[declaration.end() :], declaration[1]
+    else:
+        delimiter = max(DELIMITERS, key=lambda candidate: _score_delimiter(text[:DELIMITER_SAMPLE_LENGTH], candidate))
+    # Without `strict`, an unclosed quote would merge the following rows into one cell.
+    return tables.build_table(tables.iterate_rows(_iterate_records(text, delimiter, strict=True)))
+
+
+def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:
+    """Rank by known headers, then by rows that are split. csv.Sniffer is misled by titles and decimal commas."""
+    records = (cells for cells in _iterate_records(sample, delimiter, strict=False) if any(cells))
+    rows = [tables.Row(0, cells) for cells in islice(records, tables.HEADER_SEARCH_ROWS) if len(cells) > 1]
+    return max(map(tables.count_known_headers, rows), default=0), len(rows)
+
+
+def _iterate_records(text: str, delimiter: str, *, strict: bool) -> Iterator[list[str]]:
+    reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=strict)
+    line_number = 1
+    try:
+        for cells in reader:
+            yield [tables.clean_text(cell) if cell else "" for cell in cells]
+            line_number = reader.line_num + 1
+    except csv.Error as error:
+        raise FieldError("file", "malformed_csv", f"line {line_number} has an unbalanced quotation mark") from error
