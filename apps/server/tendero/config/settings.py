@@ -6,23 +6,42 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 from tendero.core.tenancy import APPLICATION_ROLE
 
 django_stubs_ext.monkeypatch()
 env = environ.Env()
 
+REQUIRED_VARIABLES = [
+    "SECRET_KEY",
+    "PUBLIC_URL",
+    "DATA_DIRECTORY",
+    "DATABASE_URL",
+    "REDIS_URL",
+    "EMAIL_URL",
+    "DEFAULT_FROM_EMAIL",
+    *(["PUSH_GATEWAY_SECRET"] if env.str("PUSH_GATEWAY_URL", default="") else []),
+]
+if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
+    raise ImproperlyConfigured(f"Missing environment variables: {', '.join(missing_variables)}")
+
 SECRET_KEY: str = env.str("SECRET_KEY")
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+if not urlsplit(PUBLIC_URL).hostname or urlsplit(PUBLIC_URL).path:
+    raise ImproperlyConfigured(f"PUBLIC_URL must have the form https://host[:port], got {PUBLIC_URL!r}")
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY"))
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="tendero")
 REDIS_TIMEOUT_SECONDS = 1.0
-REDIS_SOCKET_OPTIONS = {"socket_timeout": REDIS_TIMEOUT_SECONDS, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
+REDIS_SOCKET_OPTIONS: dict[str, Any] = {
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+}
 
 PUSH_SENDER_CLASS = "tendero.promotions.push.GatewayPushSender"
 PUSH_GATEWAY_URL: str = env.str("PUSH_GATEWAY_URL", default="")
-PUSH_GATEWAY_SECRET: str = env.str("PUSH_GATEWAY_SECRET") if PUSH_GATEWAY_URL else ""
+PUSH_GATEWAY_SECRET: str = env.str("PUSH_GATEWAY_SECRET", default="")
 PUSH_GATEWAY_TIMEOUT_SECONDS: float = env.float("PUSH_GATEWAY_TIMEOUT_SECONDS", default=10)
 STOREFRONT_ORDERS_PER_MINUTE: int = env.int("STOREFRONT_ORDERS_PER_MINUTE", default=120)
 JOB_RECOVERY_INTERVAL_SECONDS: int = env.int("JOB_RECOVERY_INTERVAL_SECONDS", default=30)
@@ -85,18 +104,22 @@ database: dict[str, Any] = env.db_url("DATABASE_URL")
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
         **database,
+        "ENGINE": "tendero.core.postgresql",
         "ATOMIC_REQUESTS": True,
         "CONN_HEALTH_CHECKS": True,
         "OPTIONS": {
             "connect_timeout": 2,
+            "tcp_user_timeout": 5000,
             **database.get("OPTIONS", {}),
             # Django's assume_role option deadlocks with the pool, so the role is a connection parameter.
             "options": f"-c role={APPLICATION_ROLE} -c jit=off",
             "pool": {
                 "min_size": 2,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=16),
-                "timeout": 2,
-                "reconnect_timeout": 4,
+                # The interval at which a queued request checks for an outage; see tendero.core.postgresql.
+                "timeout": 1,
+                # No backoff: the next request reconnects, so service resumes as soon as PostgreSQL does.
+                "reconnect_timeout": 0,
             },
         },
     },
@@ -108,14 +131,6 @@ CACHES = {
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
         "OPTIONS": REDIS_SOCKET_OPTIONS,
-    },
-}
-
-# The pub/sub layer has no per-channel capacity; the list-based layer drops messages past 100.
-CHANNEL_LAYERS = {
-    "default": {
-        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_SOCKET_OPTIONS}], "prefix": REDIS_KEY_PREFIX},
     },
 }
 
@@ -221,8 +236,14 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "tendero.core.log_formatting.RedactingFormatter",
+            "format": "{asctime} {levelname} {name} {message}",
+            "style": "{",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django.request": {"level": "ERROR"}},
 }

@@ -1,22 +1,29 @@
-"""Publishes live events to WebSocket groups after the transaction commits."""
+"""Publishes live events on Redis pub/sub after the transaction commits. tendero.realtime forwards them to sockets."""
 
-import asyncio
 import logging
+import time
 from collections.abc import Mapping
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels import DEFAULT_CHANNEL_LAYER
-from channels.layers import channel_layers
 from django.conf import settings
 from django.db import transaction
-from redis import RedisError
+from redis import Redis, RedisError
 from rest_framework.renderers import JSONRenderer
 
 logger = logging.getLogger(__name__)
+
+ACCESS_CHANGED_TEXT = "access.changed"
+# Longer than the app's heartbeat takes to fail: after a longer outage, the app reconnects and refetches.
+PUBLISH_TIMEOUT_SECONDS = 30
+PUBLISH_RETRY_DELAY_SECONDS = 0.25
+
+# A write never waits for Redis, and a single thread keeps this process's messages in order.
+_publish_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="event-publisher")
 
 
 class EventType(StrEnum):
@@ -37,17 +44,17 @@ class Audience(StrEnum):
 
 
 @dataclass(frozen=True)
-class GroupMessage:
-    group_name: str
-    payload: dict[str, Any]
+class ChannelMessage:
+    channel_name: str
+    text: str
 
 
-def get_audience_group(business_id: UUID, audience: Audience) -> str:
-    return f"business.{business_id}.{audience}"
+def get_audience_channel(business_id: UUID, audience: Audience) -> str:
+    return f"{settings.REDIS_KEY_PREFIX}:business:{business_id}:{audience}"
 
 
-def get_account_group(account_id: UUID) -> str:
-    return f"account.{account_id}"
+def get_account_channel(account_id: UUID) -> str:
+    return f"{settings.REDIS_KEY_PREFIX}:account:{account_id}"
 
 
 def encode_event(event_type: EventType, row: Mapping[str, Any] | None = None) -> str:
@@ -57,27 +64,41 @@ def encode_event(event_type: EventType, row: Mapping[str, Any] | None = None) ->
 
 def build_event_message(
     business_id: UUID, audience: Audience, event_type: EventType, row: Mapping[str, Any] | None = None
-) -> GroupMessage:
-    group_name = get_audience_group(business_id, audience)
-    return GroupMessage(
-        group_name, {"type": "forward.event", "group": group_name, "text": encode_event(event_type, row)}
-    )
+) -> ChannelMessage:
+    return ChannelMessage(get_audience_channel(business_id, audience), encode_event(event_type, row))
 
 
-def publish_messages(messages: list[GroupMessage]) -> None:
-    transaction.on_commit(lambda: async_to_sync(_send_messages)(messages), robust=True)
+def publish_messages(messages: list[ChannelMessage]) -> None:
+    def submit_messages() -> None:
+        _publish_executor.submit(_send_with_retries, messages, deadline=time.monotonic() + PUBLISH_TIMEOUT_SECONDS)
+
+    transaction.on_commit(submit_messages, robust=True)
 
 
 def publish_access_change(account_id: UUID) -> None:
     """Make each open socket of `account_id` recheck its token and membership."""
-    publish_messages([GroupMessage(get_account_group(account_id), {"type": "recheck.access"})])
+    publish_messages([ChannelMessage(get_account_channel(account_id), ACCESS_CHANGED_TEXT)])
 
 
-async def _send_messages(messages: list[GroupMessage]) -> None:
-    """Drop `messages` if Redis does not answer: the write has committed, and clients refetch."""
-    try:
+def _send_with_retries(messages: list[ChannelMessage], deadline: float) -> None:
+    """Redis may still execute an attempt that timed out, so a socket can receive a message twice."""
+    while time.monotonic() < deadline:
+        try:
+            _send_messages(messages)
+        except RedisError:
+            time.sleep(PUBLISH_RETRY_DELAY_SECONDS)
+        else:
+            return
+    logger.warning("Dropped %d messages: Redis was unavailable for %s seconds", len(messages), PUBLISH_TIMEOUT_SECONDS)
+
+
+def _send_messages(messages: list[ChannelMessage]) -> None:
+    with _get_redis_client(settings.REDIS_URL).pipeline(transaction=False) as pipeline:
         for message in messages:
-            async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
-                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(message.group_name, message.payload)
-    except (RedisError, OSError) as error:
-        logger.warning("Failed to publish %d messages: %r", len(messages), error)
+            pipeline.publish(message.channel_name, message.text)
+        pipeline.execute()
+
+
+@cache
+def _get_redis_client(url: str) -> Redis:
+    return Redis.from_url(url, **settings.REDIS_SOCKET_OPTIONS)

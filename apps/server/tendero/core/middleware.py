@@ -21,8 +21,12 @@ def bypass_row_security_for_admin(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponse:
         if not request.path_info.startswith("/admin/"):
             return get_response(request)
-        with bypass_row_security():
-            return get_response(request)
+        try:
+            with bypass_row_security():
+                return get_response(request)
+        except (OperationalError, InterfaceError) as error:
+            # Django calls process_exception only for exceptions that a view raises.
+            return _build_outage_response(error)
 
     return handle_request
 
@@ -33,7 +37,11 @@ class DatabaseOutageMiddleware(MiddlewareMixin):
     def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
         if not isinstance(exception, OperationalError | InterfaceError):
             return None
-        logger.error("Database request failed: %s", exception)
-        return build_json_error(
-            status.HTTP_503_SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"
-        )
+        return _build_outage_response(exception)
+
+
+def _build_outage_response(error: Exception) -> HttpResponse:
+    logger.error("Database request failed: %s", error)
+    return build_json_error(
+        status.HTTP_503_SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"
+    )

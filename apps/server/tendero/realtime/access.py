@@ -8,12 +8,12 @@ from tendero.accounts.models import Member, Permission
 from tendero.accounts.serializers import MembershipSerializer
 from tendero.accounts.services.sessions import find_session
 from tendero.catalog.permissions import PRODUCT_READ_PERMISSIONS
-from tendero.core.events import Audience, EventType, encode_event, get_account_group, get_audience_group
+from tendero.core.events import Audience, EventType, encode_event, get_account_channel, get_audience_channel
 
 
 @dataclass(frozen=True)
 class SocketAccess:
-    group_names: frozenset[str]
+    channel_names: frozenset[str]
     membership_event: str
 
 
@@ -22,10 +22,10 @@ def find_socket_access(token: str) -> SocketAccess | None:
     if session is None or session.member is None:
         return None
     member = session.member
-    audience_groups = [get_audience_group(member.business_id, audience) for audience in _get_audiences(member)]
+    audience_channels = [get_audience_channel(member.business_id, audience) for audience in _get_audiences(member)]
     with timezone.override(member.business.timezone):
         membership_event = encode_event(EventType.MEMBER_UPDATED, MembershipSerializer(member).data)
-    return SocketAccess(frozenset([get_account_group(member.account_id), *audience_groups]), membership_event)
+    return SocketAccess(frozenset([get_account_channel(member.account_id), *audience_channels]), membership_event)
 
 
 def _get_audiences(member: Member) -> list[Audience]:
