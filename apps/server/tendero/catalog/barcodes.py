@@ -1,14 +1,17 @@
 import re
 
 GTIN_LENGTH = 14
+UPC_E_LENGTH = 8
 
 
 def normalize_barcode(barcode: str) -> str:
     """Return one form for all spellings of a GTIN (UPC-E, UPC-A, EAN-8, EAN-13, GTIN-14). Other codes are kept."""
     digits = re.sub(r"[\s-]", "", barcode)
-    if re.fullmatch(r"0[0-9]{7}", digits) and _has_valid_check_digit(_expand_upc_e(digits)):
-        return _expand_upc_e(digits).zfill(GTIN_LENGTH)
-    # Lengths between the standard ones occur when a spreadsheet drops leading zeros.
+    # Both patterns allow for a spreadsheet having dropped leading zeros.
+    if re.fullmatch(r"0?[0-9]{7}", digits):
+        upc_a_digits = _expand_upc_e(digits.zfill(UPC_E_LENGTH))
+        if _has_valid_check_digit(upc_a_digits):
+            return upc_a_digits.zfill(GTIN_LENGTH)
     if re.fullmatch(r"[0-9]{8,14}", digits):
         return digits.zfill(GTIN_LENGTH)
     return barcode.strip()

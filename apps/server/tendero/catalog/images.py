@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 
 from django.core.files.uploadedfile import UploadedFile
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from tendero.core.errors import FieldError, PayloadTooLargeError
 
@@ -41,10 +41,21 @@ def _decode_jpeg(file: "UploadedFile[bytes]") -> Image.Image:
     with Image.open(file, formats=["JPEG"]) as source:
         if source.width * source.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
-        source.thumbnail((MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS), reducing_gap=1.0)
-        image = ImageOps.exif_transpose(source).convert("RGB")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        size = _compute_stored_size(source)
+        source.draft(None, size)
+        image = source.resize(size).convert("RGB")
+    # exif_transpose re-encodes the EXIF block and raises on a mistyped tag, so it gets the orientation alone.
     image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
+
+
+def _compute_stored_size(image: Image.Image) -> tuple[int, int]:
+    """Image.thumbnail would round the short side of a very narrow image to 0."""
+    scale = min(1, MAX_PHOTO_SIDE_PIXELS / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
