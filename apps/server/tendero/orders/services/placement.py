@@ -150,5 +150,9 @@ def _get_customer(business: Business, customer_id: UUID) -> Customer:
 def _check_order_rate(customer: Customer) -> None:
     acquire_lock("customer_orders", customer.id)
     limit = settings.STOREFRONT_ORDERS_PER_MINUTE
-    if customer.orders.filter(created_at__gt=timezone.now() - ORDER_RATE_WINDOW).count() >= limit:
-        raise Throttled(wait=ORDER_RATE_WINDOW.total_seconds(), detail=f"The limit is {limit} orders a minute.")
+    window_start = timezone.now() - ORDER_RATE_WINDOW
+    recent_orders = customer.orders.filter(channel=OrderChannel.STOREFRONT, created_at__gt=window_start)
+    creation_times = list(recent_orders.values_list("created_at", flat=True))
+    if len(creation_times) >= limit:
+        wait_seconds = (min(creation_times) - window_start).total_seconds()
+        raise Throttled(wait=wait_seconds, detail=f"The limit is {limit} orders a minute.")
