@@ -2,6 +2,7 @@ import secrets
 from typing import Any
 
 from tendero.accounts.models import Business
+from tendero.core.locks import acquire_lock
 from tendero.core.tenancy import bypass_row_security
 from tendero.core.text import compute_digest
 from tendero.customers.models import Customer
@@ -18,10 +19,19 @@ def create_customer(*, business: Business, values: dict[str, Any]) -> tuple[Cust
 
 
 def update_customer(*, customer: Customer, values: dict[str, Any]) -> Customer:
-    locked_customer = Customer.objects.select_for_update(no_key=True).get(id=customer.id)
-    _apply_values(locked_customer, values)
-    locked_customer.save()
-    return locked_customer
+    """Change only the fields in `values`.
+
+    A person who joins twice is two customers with one push token, so a cleared or replaced token is removed from both.
+    """
+    # Two such customers would take row locks in opposite orders.
+    acquire_lock("customer_profiles", customer.business_id)
+    customer.refresh_from_db()
+    previous_push_token = customer.push_token
+    _apply_values(customer, values)
+    customer.save()
+    if previous_push_token not in (None, customer.push_token):
+        Customer.objects.filter(business=customer.business, push_token=previous_push_token).update(push_token=None)
+    return customer
 
 
 def find_customer_by_token(token: str) -> Customer | None:

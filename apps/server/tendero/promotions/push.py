@@ -63,8 +63,9 @@ def _parse_result(response: httpx.Response, token_count: int) -> PushResult:
     except ValueError:
         reply = None
     match reply:
-        case {"recipients": int(recipients), "delivered": int(delivered)} if (
-            0 <= delivered <= recipients <= token_count
+        # An int() pattern would also match JSON's true and false.
+        case {"recipients": recipients, "delivered": delivered} if (
+            type(recipients) is int and type(delivered) is int and 0 <= delivered <= recipients <= token_count
         ):
             return PushResult(recipients, delivered)
     raise PushError(FailureReason.GATEWAY_MALFORMED_REPLY, f"Unexpected gateway reply: {response.text[:200]!r}")
