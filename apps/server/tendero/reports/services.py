@@ -6,10 +6,12 @@ from tempfile import TemporaryFile
 from django.core.files import File
 from django.core.files.storage import storages
 from django.utils import timezone
+from rest_framework.exceptions import NotFound
 
 from tendero.accounts.models import Member, Permission
 from tendero.core.errors import ConflictError, ErrorCode, ForbiddenError
 from tendero.core.jobs import JOB_RETENTION, enqueue_task
+from tendero.core.locks import acquire_lock
 from tendero.core.models import JobStatus
 from tendero.core.tenancy import bypass_row_security
 from tendero.reports.models import ReportExport
@@ -28,6 +30,7 @@ def request_export(*, member: Member, date_from: date, date_to: date, language: 
         "language": language or member.account.language,
         "has_customer_details": _can_see_customer_details(member),
     }
+    acquire_lock("report_exports", member.id)
     if queued_export := ReportExport.objects.filter(status=JobStatus.QUEUED, **parameters).first():
         return queued_export
     export = ReportExport.objects.create(**parameters)
@@ -48,7 +51,10 @@ def open_export_file(*, member: Member, export: ReportExport) -> "File[bytes]":
         raise ForbiddenError
     if export.status != JobStatus.COMPLETED:
         raise ConflictError(ErrorCode.JOB_CONFLICT, f"export {export.id} is {export.status}, not completed")
-    return storages["private"].open(export.file_path)
+    try:
+        return storages["private"].open(export.file_path)
+    except FileNotFoundError as error:
+        raise NotFound(f"the file of export {export.id} no longer exists") from error
 
 
 def delete_expired_export_files() -> None:

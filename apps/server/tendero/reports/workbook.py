@@ -68,8 +68,7 @@ SUMMARY_COLUMNS = [
 
 def write_report_workbook(file: IO[bytes], export: ReportExport) -> None:
     period = Period(export.date_from, export.date_to)
-    # Orders placed while the export runs would otherwise be on some sheets only.
-    orders = list_period_orders(export.business, period).filter(created_at__lte=timezone.now())
+    orders = list_period_orders(export.business, period)
     lines = OrderItem.objects.filter(order__in=orders).annotate(amount=F("qty") * F("unit_price"))
     order_columns = ORDER_COLUMNS | CUSTOMER_COLUMNS if export.has_customer_details else ORDER_COLUMNS
     sheets: list[tuple[str, dict[str, Column], QuerySet[Any]]] = [
