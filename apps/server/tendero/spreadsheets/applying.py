@@ -65,6 +65,7 @@ def _build_locked_plan(business: Business, table: ParsedTable) -> Plan:
         plan = build_plan(table, CatalogIndex(business))
         updated_ids = {update.product.id for update in plan.updates}
         if updated_ids == locked_ids:
+            transaction.savepoint_commit(savepoint_id)
             return plan
         # Releasing the locks lets the next attempt take all of its own in id order.
         transaction.savepoint_rollback(savepoint_id)

@@ -17,8 +17,8 @@ NUMBER_RANGES = {
     "low_stock_threshold": (0, Decimal(catalog.MAX_LOW_STOCK_THRESHOLD)),
 }
 
-TRUE_TEXT = re.compile(r"y|yes|s|si|x|1|true|verdadero|activ[eoa]|published|publicado|unlisted")
-FALSE_TEXT = re.compile(r"n|no|0|'?-1|fals[eo]|inactiv[eoa]|draft|borrador|archived|archivado")
+TRUE_TEXT = re.compile(r"y|yes|s|si|x|1(?:[.,]0+)?|true|verdadero|activ[eoa]|published|publicado|unlisted")
+FALSE_TEXT = re.compile(r"n|no|(?:0|'?-1)(?:[.,]0+)?|fals[eo]|inactiv[eoa]|draft|borrador|archived|archivado")
 FORMULA_ERROR = re.compile(r"#(?:N/[AD]|[¡¿]?[A-Z/0]+[!?]|##+)")
 
 # Exports write '0123 or ="0123" to keep a spreadsheet from converting a code to a number.

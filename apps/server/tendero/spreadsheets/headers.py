@@ -1,8 +1,8 @@
 """Matches column headers to fields."""
 
+import fnmatch
 import re
 from collections.abc import Sequence
-from fnmatch import fnmatchcase
 
 from tendero.core.text import normalize_text
 
@@ -98,7 +98,6 @@ def match_headers(headers: Sequence[str]) -> ColumnMapping:
 
 def _find_column(normalized_headers: list[str], patterns: list[str]) -> int | None:
     for pattern in patterns:
-        for index, header in enumerate(normalized_headers):
-            if fnmatchcase(header, pattern):
-                return index
+        if matching_headers := fnmatch.filter(normalized_headers, pattern):
+            return normalized_headers.index(matching_headers[0])
     return None

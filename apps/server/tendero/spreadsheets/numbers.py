@@ -21,6 +21,8 @@ DIGITS_PATTERNS: dict[str, re.Pattern[str]] = {
     DecimalMark.POINT: re.compile(r"(?P<integer>\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(?P<fraction>\d+))?"),
     DecimalMark.COMMA: re.compile(r"(?P<integer>\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(?P<fraction>\d+))?"),
 }
+# "(3)" or "3-"
+ACCOUNTING_NEGATIVE = re.compile(r"^\((.+)\)$|^(.+)-$")
 TYPOGRAPHIC_CHARACTERS = str.maketrans("\N{MINUS SIGN}\N{EN DASH}\N{RIGHT SINGLE QUOTATION MARK}", "--'")
 
 
@@ -28,7 +30,7 @@ def get_readings(text: str) -> dict[str, Decimal]:
     """Return the value of `text` under each decimal mark with which it is a well-formed number."""
     # A leading apostrophe is how exports keep a spreadsheet from evaluating "-3".
     plain_text = unicodedata.normalize("NFKC", text).translate(TYPOGRAPHIC_CHARACTERS).removeprefix("'")
-    amount = AMOUNT_PATTERN.fullmatch(plain_text)
+    amount = AMOUNT_PATTERN.fullmatch(ACCOUNTING_NEGATIVE.sub(r"-\1\2", plain_text))
     if amount is None or (amount["outer_sign"] and amount["inner_sign"]):
         return {}
     sign = amount["outer_sign"] or amount["inner_sign"]

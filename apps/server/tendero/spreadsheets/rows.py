@@ -15,9 +15,11 @@ from tendero.spreadsheets.numbers import get_readings, infer_decimal_mark
 from tendero.spreadsheets.reading.tables import Cell, Row, Table
 
 VARIANT_FIELDS = ("variant", "variant_2", "variant_3")
+PRICE_FIELDS = ("cost_price", "sale_price")
 INHERITED_FIELDS = ("name", "category", "active")
 # What Shopify and Square call the variant of a product that has no options.
 DEFAULT_VARIANT_NAMES = {"default title", "regular"}
+BARCODE_PLACEHOLDER = re.compile(r"0|-+|n/?a|s/[cn]|null", re.IGNORECASE)
 TOTAL_LABEL = re.compile(r"(?:sub|grand? )?total(?:s|es| general)?:?", re.IGNORECASE)
 
 
@@ -52,7 +54,8 @@ class RowParser:
     def __init__(self, table: Table, mapping: headers.ColumnMapping, decimal_mark: str | None) -> None:
         self.table = table
         self.mapping = headers.match_headers(table.headers) | mapping
-        self.decimal_mark = decimal_mark or self._infer_decimal_mark()
+        self.chosen_decimal_mark = decimal_mark
+        self.inferred_decimal_mark = self._infer_decimal_mark()
         self.parent_rows = self._index_parent_rows()
         self.max_cell_count = max(len(table.headers), mode(len(row.cells) for row in table.rows))
         self.is_active_negated = self._get_header("active") in headers.NEGATED_ACTIVE_HEADERS
@@ -78,7 +81,7 @@ class RowParser:
         values = parsed_row.values
         for field_name, cell in cells.items():
             try:
-                values[field_name] = parse_cell(field_name, cell, self.decimal_mark)
+                values[field_name] = parse_cell(field_name, cell, self._get_decimal_mark(field_name, cell))
             except CellError as error:
                 parsed_row.cell_errors[field_name] = error.code
         # A variant is a product of its own, so it is stored as part of the name.
@@ -106,8 +109,11 @@ class RowParser:
     def _get_product_cells(self, row: Row) -> dict[str, Cell]:
         """Return the non-empty cells of `row` by field name, with those that a variant takes from its parent row."""
         cells = {field_name: row.get_cell(self.mapping[field_name]) for field_name in headers.PRODUCT_FIELDS}
-        if parent_row := self.parent_rows.get(self._get_text(row, "handle") or self._get_text(row, "parent")):
+        parent_key = self._get_text(row, "handle") or self._get_text(row, "parent")
+        if parent_row := self.parent_rows.get(parent_key.casefold()):
             cells |= {name: parent_row.get_cell(self.mapping[name]) for name in INHERITED_FIELDS if cells[name] == ""}
+        if BARCODE_PLACEHOLDER.fullmatch(str(cells["barcode"])):
+            del cells["barcode"]
         if self.has_category_lists:
             cells["category"] = _get_first_category(str(cells["category"]))
         return {field_name: cell for field_name, cell in cells.items() if cell != ""}
@@ -126,7 +132,7 @@ class RowParser:
         parent_rows: dict[str, Row] = {}
         for row in self.table.rows:
             if key := self._get_text(row, "handle") or self._get_text(row, "sku"):
-                parent_rows.setdefault(key, row)
+                parent_rows.setdefault(key.casefold(), row)
             if source_id := self._get_text(row, "source_id"):
                 parent_rows.setdefault(f"id:{source_id}", row)
         return parent_rows
@@ -134,6 +140,13 @@ class RowParser:
     def _infer_decimal_mark(self) -> str | None:
         cells = (row.get_cell(self.mapping[name]) for row in self.table.rows for name in NUMBER_RANGES)
         return infer_decimal_mark(cell for cell in cells if isinstance(cell, str))
+
+    def _get_decimal_mark(self, field_name: str, cell: Cell) -> str | None:
+        """Never infer that a price has three decimals: one mistyped "12.50" would turn every "12.500" into 12.5."""
+        if self.chosen_decimal_mark or not self.inferred_decimal_mark:
+            return self.chosen_decimal_mark
+        has_price_decimals = field_name in PRICE_FIELDS and self.inferred_decimal_mark in str(cell)
+        return None if has_price_decimals else self.inferred_decimal_mark
 
     def _get_text(self, row: Row, field_name: str) -> str:
         return row.get_text(self.mapping[field_name])

@@ -1,4 +1,5 @@
 import csv
+import math
 import re
 from collections.abc import Iterator
 from io import StringIO
@@ -17,10 +18,7 @@ DELIMITER_SAMPLE_LENGTH = 50_000
 
 
 def read_csv(content: bytes) -> tables.Table:
-    decoded_content = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded_content is None:
-        raise tables.UnsupportedFileError
-    text = str(decoded_content)
+    text = _decode_text(content)
     if declaration := DELIMITER_DECLARATION.match(text):
         # Excel hides this line, so it has no row number.
         text, delimiter = text[declaration.end() :], declaration[1]
@@ -30,9 +28,18 @@ def read_csv(content: bytes) -> tables.Table:
     return tables.build_table(tables.iterate_rows(_iterate_records(text, delimiter, strict=True)))
 
 
+def _decode_text(content: bytes) -> str:
+    """The library ranks by resemblance to prose, which misreads short lists of names, so ENCODINGS sets the order."""
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False)
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
+    if match is None or "\0" in str(match):
+        raise tables.UnsupportedFileError
+    return str(match)
+
+
 def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:
     """Rank by known headers, then by rows that are split. csv.Sniffer is misled by titles and decimal commas."""
-    records = (cells for cells in _iterate_records(sample, delimiter, strict=False) if any(cells))
+    records = (cells[: tables.MAX_COLUMNS] for cells in _iterate_records(sample, delimiter, strict=False) if any(cells))
     rows = [tables.Row(0, cells) for cells in islice(records, tables.HEADER_SEARCH_ROWS) if len(cells) > 1]
     return max(map(tables.count_known_headers, rows), default=0), len(rows)
 

@@ -97,12 +97,9 @@ def build_table(row_iterator: Iterator[Row]) -> Table:
 
 
 def _find_header_index(rows: list[Row]) -> int | None:
-    """Prefer the row with the most known headers. With fewer than two, take the first full row if it has no number."""
+    """Take the first of the rows with the most known headers and the most cells, unless it looks like a product."""
     if not rows:
         return None
-    best_row = max(rows, key=count_known_headers)
-    if count_known_headers(best_row) >= 2:
-        return rows.index(best_row)
-    first_row = next((row for row in rows if sum(cell != "" for cell in row.cells) >= 2), rows[0])
-    has_number = any(get_readings(str(cell)) for cell in first_row.cells)
-    return None if has_number else rows.index(first_row)
+    best_row = max(rows, key=lambda row: (count_known_headers(row), sum(cell != "" for cell in row.cells)))
+    has_number = any(get_readings(str(cell)) for cell in best_row.cells)
+    return None if has_number and count_known_headers(best_row) < 2 else rows.index(best_row)
