@@ -1,7 +1,8 @@
-"""Loopback addresses that behave like a failed Redis."""
+"""Unix sockets that behave like a failed Redis."""
 
 import socket
 from contextlib import contextmanager
+from tempfile import TemporaryDirectory
 
 REDIS_FAILURES = ["stopped", "frozen"]
 
@@ -9,8 +10,8 @@ REDIS_FAILURES = ["stopped", "frozen"]
 @contextmanager
 def open_failed_redis(failure):
     """Yield a URL that refuses connections ("stopped"), or accepts them and never replies ("frozen")."""
-    with socket.socket() as server_socket:
-        server_socket.bind(("127.0.0.1", 0))
+    with TemporaryDirectory() as directory, socket.socket(socket.AF_UNIX) as server_socket:
+        server_socket.bind(f"{directory}/redis.sock")
         if failure == "frozen":
             server_socket.listen()
-        yield f"redis://127.0.0.1:{server_socket.getsockname()[1]}/0"
+        yield f"unix://{directory}/redis.sock"
