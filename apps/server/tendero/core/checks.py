@@ -15,11 +15,12 @@ UNPROTECTED_TABLES_SQL = """
 
 
 def get_tenant_tables() -> list[str]:
-    return [model._meta.db_table for model in apps.get_models() if hasattr(model, "business_id")]
+    child_models = [model for model in apps.get_models() if hasattr(model, "business_id")]
+    return [model._meta.db_table for model in [apps.get_model("accounts.Business"), *child_models]]
 
 
 def check_row_security(databases: Sequence[str] | None = None, **_: object) -> list[Error]:
-    """Report each existing table that has a business_id column and no active row security policy."""
+    """Report each existing tenant table that has no active row security policy."""
     if not databases:
         return []
     with connection.cursor() as cursor:

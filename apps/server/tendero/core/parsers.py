@@ -18,6 +18,7 @@ class BoundedJSONParser(JSONParser):
         if len(body) > MAX_JSON_BYTES:
             raise PayloadTooLargeError("The JSON body", MAX_JSON_BYTES)
         try:
-            return super().parse(BytesIO(body), media_type, parser_context)
+            # RFC 8259 defines JSON as UTF-8, with no charset parameter.
+            return super().parse(BytesIO(body), media_type, {"encoding": "utf-8"})
         except RecursionError as error:
             raise ParseError("The JSON body is nested too deeply") from error
