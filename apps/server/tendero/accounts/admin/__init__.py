@@ -11,6 +11,7 @@ admin.site.site_header = "Tendero"
 admin.site.site_title = "Tendero"
 admin.site.index_title = "Provider administration"
 admin.site.site_url = None
+admin.site.enable_nav_sidebar = False
 admin.site.login_form = ThrottledLoginForm
 # django.contrib.auth.admin registers Group, which Account does not use.
 admin.site.unregister(Group)
