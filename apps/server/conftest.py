@@ -15,6 +15,7 @@ from tendero.testing.clients import create_customer_client, create_member_client
 from tendero.testing.databases import execute_database_statement
 from tendero.testing.factories import BusinessFactory, CustomerFactory, MemberFactory
 from tendero.testing.roles import use_database_role
+from tendero.testing.store import create_store
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -80,3 +81,8 @@ def customer(business):
 @pytest.fixture
 def customer_client(customer):
     return create_customer_client(customer)
+
+
+@pytest.fixture
+def store():
+    return create_store()
