@@ -70,6 +70,8 @@ def _build_locked_plan(business: Business, table: ParsedTable) -> Plan:
         # Releasing the locks lets the next attempt take all of its own in id order.
         transaction.savepoint_rollback(savepoint_id)
         locked_ids = updated_ids
+        # Each plan holds a copy of the whole catalog.
+        del plan
     raise RuntimeError(f"the products to update changed in each of {MAX_PLAN_ATTEMPTS} attempts to lock them")
 
 

@@ -84,7 +84,7 @@ def count_known_headers(row: Row) -> int:
 
 def build_table(row_iterator: Iterator[Row]) -> Table:
     rows = list(islice(row_iterator, HEADER_SEARCH_ROWS + MAX_DATA_ROWS + 1))
-    header_index = _find_header_index(rows[:HEADER_SEARCH_ROWS])
+    header_index = find_header_index(rows[:HEADER_SEARCH_ROWS])
     if header_index is None:
         table = Table([""] * max((len(row.cells) for row in rows), default=0), rows)
     else:
@@ -96,7 +96,7 @@ def build_table(row_iterator: Iterator[Row]) -> Table:
     return table
 
 
-def _find_header_index(rows: list[Row]) -> int | None:
+def find_header_index(rows: list[Row]) -> int | None:
     """Take the first of the rows with the most known headers and the most cells, unless it looks like a product."""
     if not rows:
         return None

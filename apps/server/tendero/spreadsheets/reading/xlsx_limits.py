@@ -2,7 +2,7 @@
 
 import re
 from io import BytesIO
-from zipfile import ZipFile
+from zipfile import ZipFile, ZipInfo
 
 from tendero.core.errors import FieldError
 from tendero.spreadsheets.reading.tables import HEADER_SEARCH_ROWS, MAX_DATA_ROWS, TooManyRowsError
@@ -22,21 +22,23 @@ class WorkbookTooLargeError(FieldError):
         super().__init__("file", "workbook_too_large", f"must not inflate to more than {limit}")
 
 
-def check_archive_limits(content: bytes) -> None:
+def scan_archive(content: bytes) -> int:
+    """Check the limits, and return the number of rows with values in the longest sheet."""
     with ZipFile(BytesIO(content)) as archive:
         if sum(part.file_size for part in archive.infolist()) > MAX_INFLATED_BYTES:
             raise WorkbookTooLargeError(f"{MAX_INFLATED_BYTES // 2**20} MB")
-        for part in archive.infolist():
-            with archive.open(part) as file:
-                # The explicit size stops decompression in a part that is larger than it declares.
-                _check_part_limits(file.read(part.file_size + 1))
+        return max(_scan_part(archive, part) for part in archive.infolist())
 
 
-def _check_part_limits(xml: bytes) -> None:
-    records = RECORD_END.split(xml, maxsplit=MAX_RECORDS_PER_PART)
-    if sum(CELL_VALUE.search(record) is not None for record in records) > HEADER_SEARCH_ROWS + MAX_DATA_ROWS:
+def _scan_part(archive: ZipFile, part: ZipInfo) -> int:
+    with archive.open(part) as file:
+        # The explicit size stops decompression in a part that is larger than it declares.
+        records = RECORD_END.split(file.read(part.file_size + 1), maxsplit=MAX_RECORDS_PER_PART)
+    row_count = sum(CELL_VALUE.search(record) is not None for record in records)
+    if row_count > HEADER_SEARCH_ROWS + MAX_DATA_ROWS:
         raise TooManyRowsError
     if len(records) > MAX_RECORDS_PER_PART:
         raise WorkbookTooLargeError(f"{MAX_RECORDS_PER_PART} rows or distinct strings")
     if any(record.count(b"<") > MAX_TAGS_PER_RECORD for record in records):
         raise WorkbookTooLargeError(f"{MAX_TAGS_PER_RECORD} XML tags in one row or part")
+    return row_count
