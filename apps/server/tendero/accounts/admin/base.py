@@ -50,6 +50,10 @@ class ServiceAdmin(admin.ModelAdmin[Record]):
     def get_readonly_fields(self, request: HttpRequest, obj: Record | None = None) -> Any:
         return self.readonly_fields if obj else ()
 
+    def lookup_allowed(self, lookup: str, value: str, request: Any = None) -> bool:
+        """PostgreSQL rejects a NUL character, and Django passes list filter values to it unchecked."""
+        return "\0" not in value and super().lookup_allowed(lookup, value, request)
+
     def save_model(self, *args: Any, **kwargs: Any) -> None:
         """The service has saved the record."""
 

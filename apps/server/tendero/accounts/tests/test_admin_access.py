@@ -62,3 +62,7 @@ def test_every_page_opens_except_deletion(admin_browser, owner, model_name, page
     response = admin_browser.get(f"/admin/accounts/{model_name}/{page.format(id=record.id)}")
 
     assert response.status_code == expected_status
+
+
+def test_nul_character_in_a_list_filter_is_refused(admin_browser):
+    assert admin_browser.get("/admin/accounts/member/", {"role__exact": "\0"}).status_code == 400
