@@ -1,4 +1,6 @@
+import asyncio
 import time
+from contextlib import suppress
 from unittest.mock import AsyncMock, Mock
 
 import pytest
@@ -33,6 +35,22 @@ def wait_until_unsubscribed(redis_client):
 
 
 def test_disconnect_releases_the_redis_connection(open_socket, owner_client, redis_client):
+    open_socket(owner_client.token).close()
+
+    wait_until_unsubscribed(redis_client)
+    assert list_subscriber_ids(redis_client) == []
+
+
+def test_disconnect_releases_the_redis_connection_despite_a_lost_cancellation(
+    open_socket, owner_client, redis_client, monkeypatch
+):
+    async def ignore_first_cancellation(*_):
+        with suppress(asyncio.CancelledError):
+            await asyncio.Future()
+        await asyncio.Future()
+
+    monkeypatch.setattr(LiveConsumer, "_forward_until_revoked", ignore_first_cancellation)
+
     open_socket(owner_client.token).close()
 
     wait_until_unsubscribed(redis_client)
