@@ -64,6 +64,12 @@ def test_public_url_requires_a_scheme():
     assert "PUBLIC_URL must have the form https://host[:port], got 'tendero.example.com'" in result.stderr
 
 
+def test_broker_verifies_the_certificate_of_a_tls_redis():
+    script = "from tendero.config import celery_app; print(celery_app.connection().ssl['ssl_cert_reqs'].name)"
+
+    assert run_python("-c", script, REDIS_URL="rediss://redis.example.com").stdout == "CERT_REQUIRED\n"
+
+
 def test_server_log_has_no_token():
     script = "import logging, tendero.config.asgi; logging.getLogger('daphne').warning('/live?token=secret')"
 
