@@ -1,0 +1,8 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radius = { input: 10, card: 12, sheet: 24, pill: 999 };
+
+export const TOUCH_TARGET_SIZE = 48;
+export const ROW_MIN_HEIGHT = 72;
+export const FIELD_HEIGHT = 54;
+export const FLOATING_SHADOW = '0 4px 12px rgba(6, 14, 20, 0.28)';
