@@ -6,6 +6,7 @@ import { createOrdersApi } from './resources/orders';
 import { createProductsApi } from './resources/products';
 import { createPromotionsApi } from './resources/promotions';
 import { createReportsApi } from './resources/reports';
+import { createSpreadsheetsApi } from './resources/spreadsheets';
 import { createStockApi } from './resources/stock';
 import { createTeamApi } from './resources/team';
 import type { Schemas } from './types';
@@ -22,6 +23,7 @@ export const createApi = (options: HttpOptions) => {
     products: createProductsApi(http),
     promotions: createPromotionsApi(http),
     reports: createReportsApi(http),
+    spreadsheets: createSpreadsheetsApi(http),
     stock: createStockApi(http),
     team: createTeamApi(http),
     getHealth: () => http.sendRequest<Schemas['Health']>({ url: '/health', timeout: HEALTH_TIMEOUT_MS }),

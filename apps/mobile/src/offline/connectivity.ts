@@ -1,0 +1,42 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useApi } from '../auth/SessionProvider';
+import { useAdapters } from '../device/adapters';
+
+const PROBE_INTERVAL_MS = 3000;
+
+const getIsOffline = (): boolean => !onlineManager.isOnline();
+
+/** True when the phone has no network or the server does not answer. */
+export const useIsOffline = (): boolean => useSyncExternalStore(onlineManager.subscribe, getIsOffline);
+
+/** A lost network or a failed request takes the app offline, and only an answer from the server brings it back. */
+export const useConnectivityMonitor = (): void => {
+  const api = useApi();
+  const { network } = useAdapters();
+  const isOffline = useIsOffline();
+  const [hasNetwork, setHasNetwork] = useState(true);
+
+  useEffect(() => network.subscribeToConnection(setHasNetwork), [network]);
+
+  useEffect(() => {
+    if (!hasNetwork) onlineManager.setOnline(false);
+    if (!hasNetwork || !isOffline) return;
+
+    const probeServer = () =>
+      api.getHealth().then(
+        () => onlineManager.setOnline(true),
+        () => undefined,
+      );
+    void probeServer();
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [api, hasNetwork, isOffline]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+};

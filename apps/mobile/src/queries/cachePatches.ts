@@ -1,0 +1,50 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
+
+import { type Pages, waitForFetches } from './pagedRows';
+
+interface VersionedRow {
+  id: string;
+  updated_at: string;
+}
+
+/** Events and responses can arrive out of order, so each patch compares versions. */
+export const isOlderVersion = (row: VersionedRow, otherRow: VersionedRow): boolean =>
+  parseISO(row.updated_at) < parseISO(otherRow.updated_at);
+
+/** Applies `patchData` to every cached query under `queryKey`. It must return its input when nothing changes. */
+export const patchQueries = <Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  patchData: (data: Data, queryKey: QueryKey) => Data,
+): void => {
+  const applyPatch = () => {
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+      const { data, dataUpdatedAt, isInvalidated } = query.state;
+      const patchedData = data === undefined ? data : patchData(data as Data, query.queryKey);
+      if (patchedData === data) continue;
+      // One fresh row does not make the rest of the query fresh.
+      queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
+      if (isInvalidated) query.invalidate();
+    }
+  };
+  applyPatch();
+  // A response in flight may predate the change and would overwrite the patch.
+  if (queryClient.isFetching({ queryKey }) > 0) void waitForFetches(queryClient, queryKey).then(applyPatch);
+};
+
+export const findRow = <Row extends VersionedRow>(data: Pages<Row>, id: string): Row | undefined =>
+  data.pages.flatMap((page) => page.results).find((row) => row.id === id);
+
+/** Replaces the row with `id` by `replacements`: none removes it. */
+export const replaceRow = <Row extends VersionedRow>(
+  data: Pages<Row>,
+  id: string,
+  replacements: Row[],
+): Pages<Row> => ({
+  ...data,
+  pages: data.pages.map((page) => ({
+    ...page,
+    results: page.results.flatMap((row) => (row.id === id ? replacements : [row])),
+  })),
+});

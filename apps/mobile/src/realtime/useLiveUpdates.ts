@@ -1,0 +1,76 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { connectLiveSocket, type LiveEvent } from '@tendero/api';
+import { useEffect, useEffectEvent } from 'react';
+import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
+
+import { useStockNotifier } from './useStockNotifier';
+import { useHasPermission } from '../auth/membership';
+import { useSession } from '../auth/SessionProvider';
+import { useAdapters } from '../device/adapters';
+import { useForegroundEffect } from '../hooks/useForegroundEffect';
+import { useIsOffline } from '../offline/connectivity';
+import { useLatestOrdersPolling } from '../queries/newOrders';
+import { applyOrderChange, invalidateOrderTotals } from '../queries/orders';
+import { applyProductChange, invalidateCatalog, invalidateStockTotals } from '../queries/products';
+
+const REFETCH_DELAY_MS = 400;
+const REFETCH_OPTIONS = { maxWait: 10_000 };
+const HAPTIC_INTERVAL_MS = 1000;
+
+/** Keeps the query cache current: events patch rows at once, and derived totals are refetched once per burst. */
+export const useLiveUpdates = (): void => {
+  const queryClient = useQueryClient();
+  const { network, haptics } = useAdapters();
+  const { apiUrl, session, setMembership, refreshMembership } = useSession();
+  const isOffline = useIsOffline();
+  const stockNotifier = useStockNotifier();
+  const token = session?.token;
+
+  const refetchOrderTotals = useDebouncedCallback(invalidateOrderTotals, REFETCH_DELAY_MS, REFETCH_OPTIONS);
+  const refetchStockTotals = useDebouncedCallback(invalidateStockTotals, REFETCH_DELAY_MS, REFETCH_OPTIONS);
+  const refetchCatalog = useDebouncedCallback(invalidateCatalog, REFETCH_DELAY_MS, REFETCH_OPTIONS);
+  const signalNewOrder = useThrottledCallback(haptics.signalNewOrder, HAPTIC_INTERVAL_MS, { trailing: false });
+
+  const handleEvent = useEffectEvent((event: LiveEvent) => {
+    switch (event.type) {
+      case 'order.created':
+      case 'order.updated':
+        applyOrderChange(queryClient, event.row);
+        refetchOrderTotals(queryClient);
+        if (event.type === 'order.created' && event.row.channel === 'storefront') signalNewOrder();
+        break;
+      case 'stock.changed':
+        applyProductChange(queryClient, event.row);
+        refetchStockTotals(queryClient);
+        stockNotifier?.handleStockChange(event.row);
+        break;
+      case 'catalog.changed':
+        refetchCatalog(queryClient);
+        break;
+      case 'member.updated':
+        setMembership(event.row);
+        break;
+    }
+  });
+
+  const handleOpen = useEffectEvent(() => {
+    void refreshMembership();
+    // Invalidation alone would reuse a first load in flight, which may predate the socket.
+    void queryClient.cancelQueries({ type: 'active' }).then(() => queryClient.invalidateQueries());
+  });
+
+  useEffect(() => {
+    if (isOffline || !token) return;
+    return connectLiveSocket({
+      baseUrl: apiUrl,
+      token,
+      createSocket: network.createSocket,
+      onOpen: handleOpen,
+      onEvent: handleEvent,
+      onClose: refreshMembership,
+    });
+  }, [apiUrl, isOffline, network, refreshMembership, token]);
+
+  useLatestOrdersPolling({ isEnabled: useHasPermission('orders') });
+  useForegroundEffect(refreshMembership);
+};
