@@ -1,0 +1,20 @@
+import { Avatar, Fill, type IconName, Row, SecondaryText, Text } from '@tendero/ui';
+import type { ReactNode } from 'react';
+
+interface AvatarHeadingProps {
+  name: string;
+  subtitle: string;
+  icon?: IconName;
+  action?: ReactNode;
+}
+
+export const AvatarHeading = ({ name, subtitle, icon, action }: AvatarHeadingProps) => (
+  <Row gap="lg">
+    <Avatar name={name} icon={icon} size={54} />
+    <Fill>
+      <Text variant="title">{name}</Text>
+      <SecondaryText>{subtitle}</SecondaryText>
+    </Fill>
+    {action}
+  </Row>
+);

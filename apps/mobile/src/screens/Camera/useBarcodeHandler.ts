@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Product } from '@tendero/api';
+import { useRef, useState } from 'react';
+
+import { useAdapters } from '../../device/adapters';
+import { useFeedback } from '../../hooks/useFeedback';
+import type { ScanPurpose, ScreenProps } from '../../navigation/routes';
+import { useFindProductsByBarcode } from '../../queries/products';
+import { useCart } from '../Sale/CartProvider';
+
+/** The camera reports a code on every frame, so it counts again only after it was out of view this long. */
+const REPEAT_INTERVAL_MS = 1200;
+
+export type ScannerSheet =
+  | { type: 'manualEntry' }
+  | { type: 'unknownBarcode'; barcode: string }
+  | { type: 'productChoice'; products: Product[] }
+  | { type: 'inactiveProduct'; product: Product }
+  | { type: 'adjustStock'; product: Product };
+
+/** Decides what a scanned or typed barcode does for `purpose`. */
+export const useBarcodeHandler = (purpose: ScanPurpose) => {
+  const navigation = useNavigation<ScreenProps<'Scanner'>['navigation']>();
+  const { haptics } = useAdapters();
+  const { showError } = useFeedback();
+  const { dispatch } = useCart();
+  const findProducts = useFindProductsByBarcode();
+  const [sheet, setSheet] = useState<ScannerSheet>();
+  const [lastAddedProduct, setLastAddedProduct] = useState<Product>();
+  const lastSeenTimes = useRef(new Map<string, number>());
+
+  const addToSale = (product: Product): void => {
+    if (!product.active) return setSheet({ type: 'inactiveProduct', product });
+    dispatch({ type: 'step', product, step: 1 });
+    dispatch({ type: 'setReviewing', isReviewing: true });
+    setLastAddedProduct(product);
+  };
+
+  const handleProduct = (product: Product): void => {
+    setSheet(undefined);
+    if (purpose === 'addToSale') addToSale(product);
+    if (purpose === 'adjustStock') setSheet({ type: 'adjustStock', product });
+    if (purpose === 'openProduct' && navigation.isFocused())
+      navigation.replace('ProductForm', { productId: product.id });
+  };
+
+  const handleMatches = (barcode: string, matches: Product[]): void => {
+    const activeMatches = matches.filter((match) => match.active);
+    const products = purpose === 'addToSale' && activeMatches.length > 0 ? activeMatches : matches;
+    const [firstProduct] = products;
+    if (!firstProduct) setSheet({ type: 'unknownBarcode', barcode });
+    else if (products.length > 1) setSheet({ type: 'productChoice', products });
+    else handleProduct(firstProduct);
+  };
+
+  const handleBarcode = async (barcode: string): Promise<void> => {
+    haptics.signalSuccess();
+    if (purpose === 'fillBarcode') navigation.popTo('ProductForm', { scannedBarcode: barcode }, { merge: true });
+    else await findProducts(barcode).then((matches) => handleMatches(barcode, matches), showError);
+  };
+
+  const handleCameraScan = (barcode: string): void => {
+    const isRepeat = Date.now() - (lastSeenTimes.current.get(barcode) ?? 0) < REPEAT_INTERVAL_MS;
+    lastSeenTimes.current.set(barcode, Date.now());
+    if (!isRepeat && !sheet) void handleBarcode(barcode);
+  };
+
+  return { sheet, setSheet, lastAddedProduct, handleCameraScan, handleBarcode, handleProduct };
+};
