@@ -1,4 +1,4 @@
-import type { ChildProcess } from 'node:child_process';
+import type { ChildProcess, StdioOptions } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -32,9 +32,13 @@ export const seedDemoData = (environment: Environment = {}): void => {
   runPython(['manage.py', 'seed_demo', PICTURE_DIRECTORY], environment);
 };
 
-export const startWorkerWithBeat = (environment: Environment = {}): ChildProcess =>
-  startPython(['-m', 'celery', '--quiet', '--app', 'tendero.config', 'worker', '--beat', '--concurrency=2'], {
-    // Containers run as root, which Celery warns about.
-    PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
-    ...environment,
-  });
+export const startWorkerWithBeat = (environment: Environment = {}, stdio?: StdioOptions): ChildProcess =>
+  startPython(
+    ['-m', 'celery', '--quiet', '--app', 'tendero.config', 'worker', '--beat', '--concurrency=2'],
+    {
+      // Containers run as root, which Celery warns about.
+      PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
+      ...environment,
+    },
+    stdio,
+  );
