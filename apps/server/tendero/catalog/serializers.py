@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from tendero.catalog import models, restock
 from tendero.catalog.photo_files import get_thumbnail_url
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import MoneyField, PriceField, SearchQuerySerializer, Serializer
 
 
@@ -47,7 +48,7 @@ class PhotoPathSerializer(Serializer):
     path = serializers.CharField(max_length=200)
 
 
-class ProductSerializer(Serializer):
+class ProductSerializer(RowSerializer):
     """Omits cost_price unless the context has `can_see_costs`."""
 
     id = serializers.UUIDField()
@@ -131,7 +132,7 @@ class RecentStockAlertsSerializer(Serializer):
     latest_products = ProductSerializer(many=True)
 
 
-class StockMovementSerializer(Serializer):
+class StockMovementSerializer(RowSerializer):
     id = serializers.UUIDField()
     product_id = serializers.UUIDField()
     delta = serializers.IntegerField()

@@ -6,6 +6,7 @@ a superuser. With no tenant set, a tenant table has no visible rows.
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 from uuid import UUID
 
 from django.db import connection, transaction
@@ -36,6 +37,19 @@ def bypass_row_security() -> Iterator[None]:
         yield
         # After an exception, the rollback restores the role.
         _set_local_setting("role", previous_role)
+
+
+def fetch_rows_of_all_tenants(sql: str, values: list[Any]) -> list[Any]:
+    """Run one SELECT as bypass_row_security would, in one round trip instead of three."""
+    statements = [
+        "SELECT set_config('app.previous_role', current_setting('role'), true), set_config('role', 'none', true)",
+        sql,
+        "SELECT set_config('role', current_setting('app.previous_role'), true)",
+    ]
+    with connection.cursor() as cursor:
+        cursor.execute("; ".join(statements), values)
+        cursor.nextset()
+        return list(cursor.fetchall())
 
 
 def _set_local_setting(name: str, value: str) -> str:

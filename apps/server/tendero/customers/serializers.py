@@ -1,9 +1,10 @@
 from rest_framework import serializers
 
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import MoneyField, Serializer
 
 
-class CustomerNameSerializer(Serializer):
+class CustomerNameSerializer(RowSerializer):
     id = serializers.UUIDField()
     full_name = serializers.CharField()
     city = serializers.CharField()

@@ -72,6 +72,10 @@ class Order(TenantModel):
             ),
         )
 
+    @property
+    def customer_name(self) -> str | None:
+        return self.customer.full_name if self.customer else None
+
 
 class OrderItem(TenantModel):
     order = models.ForeignKey(

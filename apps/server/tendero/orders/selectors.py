@@ -1,4 +1,5 @@
 import re
+from collections.abc import Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -6,12 +7,21 @@ from uuid import UUID
 from django.db.models import Count, F, Q, QuerySet
 
 from tendero.accounts.models import Business
+from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.dates import get_day_start, get_next_day_start
 from tendero.customers.selectors import list_customers_by_name
 from tendero.orders.models import Order, OrderItem, OrderStatus, OrderStatusChange
 
 ORDER_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
-LIST_FIELDS = ["number", "channel", "status", "total", "item_count", "created_at", "updated_at", "customer__full_name"]
+LIST_FIELDS = ["id", "number", "customer_id", "channel", "status", "total", "item_count", "created_at", "updated_at"]
+LIST_ANNOTATIONS = {"customer_name": F("customer__full_name")}
+
+ITEMS_QUERY = CompiledQuery(
+    OrderItem.objects.filter(order_id=Parameter("order_id")).annotate(photos=F("product__photos"))
+)
+STATUS_CHANGES_QUERY = CompiledQuery(
+    OrderStatusChange.objects.filter(order_id=Parameter("order_id")).annotate(member_name=F("member__display_name"))
+)
 
 
 def list_orders(
@@ -22,7 +32,8 @@ def list_orders(
     date_to: date | None = None,
     customer_id: UUID | None = None,
     search: str = "",
-) -> QuerySet[Order]:
+) -> QuerySet[Order, Any]:
+    """Return named tuples, which cost far less to build than an Order and a Customer for each row."""
     condition = Q(business=business)
     if status is not None:
         condition &= Q(status=status)
@@ -36,20 +47,20 @@ def list_orders(
         condition &= Q(number=int(number_match[1]))
     elif search:
         condition &= Q(customer__in=list_customers_by_name(business=business, search=search))
-    orders = Order.objects.filter(condition).select_related("customer").only(*LIST_FIELDS)
-    return orders.order_by("-created_at", "-number")
+    orders = Order.objects.filter(condition).annotate(**LIST_ANNOTATIONS).order_by("-created_at", "-number")
+    return orders.values_list(*LIST_FIELDS, *LIST_ANNOTATIONS, named=True)
 
 
 def get_detailed_orders(business: Business) -> QuerySet[Order]:
     return Order.objects.filter(business=business).select_related("customer")
 
 
-def list_order_items(order: Order) -> QuerySet[OrderItem]:
-    return OrderItem.objects.filter(order_id=order.id).annotate(photos=F("product__photos"))
+def list_order_items(order: Order) -> Sequence[OrderItem]:
+    return ITEMS_QUERY.fetch_instances(order_id=order.id)
 
 
-def list_status_changes(order: Order) -> QuerySet[OrderStatusChange]:
-    return OrderStatusChange.objects.filter(order_id=order.id).annotate(member_name=F("member__display_name"))
+def list_status_changes(order: Order) -> Sequence[OrderStatusChange]:
+    return STATUS_CHANGES_QUERY.fetch_instances(order_id=order.id)
 
 
 def get_order_summary(business: Business) -> dict[str, Any]:

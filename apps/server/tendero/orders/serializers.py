@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from tendero.catalog.serializers import CoverThumbnailField
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import DateRangeSerializer, MoneyField, SearchQuerySerializer, Serializer
 from tendero.customers.serializers import CustomerContactSerializer
 from tendero.orders import models, selectors
@@ -14,11 +15,11 @@ from tendero.orders.models import Order, OrderStatus
 SALE_STATUSES = [OrderStatus.DELIVERED.value, OrderStatus.PENDING.value]
 
 
-class OrderSerializer(Serializer):
+class OrderSerializer(RowSerializer):
     id = serializers.UUIDField()
     number = serializers.IntegerField()
     customer_id = serializers.UUIDField(allow_null=True)
-    customer_name = serializers.CharField(source="customer.full_name", allow_null=True)
+    customer_name = serializers.CharField(allow_null=True)
     channel = serializers.ChoiceField(models.OrderChannel.choices)
     status = serializers.ChoiceField(OrderStatus.choices)
     total = MoneyField()
@@ -27,7 +28,7 @@ class OrderSerializer(Serializer):
     updated_at = serializers.DateTimeField()
 
 
-class OrderItemSerializer(Serializer):
+class OrderItemSerializer(RowSerializer):
     id = serializers.UUIDField()
     product_id = serializers.UUIDField()
     name_snapshot = serializers.CharField()
@@ -40,7 +41,7 @@ class OrderDetailItemSerializer(OrderItemSerializer):
     thumbnail_url = CoverThumbnailField(source="photos", allow_null=True)
 
 
-class OrderStatusChangeSerializer(Serializer):
+class OrderStatusChangeSerializer(RowSerializer):
     id = serializers.UUIDField()
     to = serializers.ChoiceField(OrderStatus.choices, source="to_status")
     member_id = serializers.UUIDField()
@@ -62,11 +63,11 @@ class OrderDetailSerializer(OrderSerializer):
 
     @extend_schema_field(OrderDetailItemSerializer(many=True))
     def get_items(self, order: Order) -> Any:
-        return OrderDetailItemSerializer(selectors.list_order_items(order), many=True).data
+        return OrderDetailItemSerializer().serialize_rows(selectors.list_order_items(order))
 
     @extend_schema_field(OrderStatusChangeSerializer(many=True))
     def get_status_changes(self, order: Order) -> Any:
-        return OrderStatusChangeSerializer(selectors.list_status_changes(order), many=True).data
+        return OrderStatusChangeSerializer().serialize_rows(selectors.list_status_changes(order))
 
 
 class OrderSummarySerializer(Serializer):

@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import Serializer
 from tendero.customers.models import MAX_CITY_LENGTH
 from tendero.promotions.models import MAX_BODY_LENGTH, FailureReason, PromotionStatus
 
 
-class PromotionSerializer(Serializer):
+class PromotionSerializer(RowSerializer):
     id = serializers.UUIDField()
     body = serializers.CharField()
     audience_city = serializers.CharField(allow_null=True)

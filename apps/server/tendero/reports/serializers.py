@@ -8,6 +8,7 @@ from tendero.catalog.serializers import CoverThumbnailField
 from tendero.core.errors import FieldError
 from tendero.core.jobs import get_job_progress
 from tendero.core.models import JobStatus
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import DateRangeSerializer, MoneyField, Serializer
 from tendero.reports.models import ReportExport
 from tendero.reports.periods import Period
@@ -72,7 +73,7 @@ class InventoryReportSerializer(Serializer):
     below_cost_count = serializers.IntegerField()
 
 
-class BelowCostProductSerializer(Serializer):
+class BelowCostProductSerializer(RowSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     thumbnail_url = CoverThumbnailField(source="photos", allow_null=True)

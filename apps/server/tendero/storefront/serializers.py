@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from tendero.catalog.models import Product, StockState
 from tendero.catalog.serializers import PhotoSerializer
+from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import MoneyField, SearchQuerySerializer, Serializer
 from tendero.customers import models
 from tendero.customers.serializers import CustomerSerializer
@@ -44,7 +45,7 @@ class StorefrontCategorySerializer(Serializer):
     name = serializers.CharField()
 
 
-class StorefrontProductSerializer(Serializer):
+class StorefrontProductSerializer(RowSerializer):
     id = serializers.UUIDField()
     category_id = serializers.UUIDField(allow_null=True)
     name = serializers.CharField()
