@@ -2,13 +2,10 @@ from pathlib import Path
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandParser
-from django.test import override_settings
 
 from tendero.accounts.models import Account
 from tendero.core.tenancy import bypass_row_security
 from tendero_dev.demo.store import create_demo_stores
-
-IN_MEMORY_CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 
 
 class Command(BaseCommand):
@@ -21,5 +18,5 @@ class Command(BaseCommand):
         if Account.objects.exists():
             return
         self.stdout.write("Creating the demo store...")
-        with override_settings(CHANNEL_LAYERS=IN_MEMORY_CHANNEL_LAYERS), bypass_row_security():
+        with bypass_row_security():
             create_demo_stores(options["picture_directory"])
