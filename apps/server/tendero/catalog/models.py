@@ -72,9 +72,18 @@ class Product(TenantModel):
 
     class Meta:
         indexes = (
-            models.Index(fields=["business", "normalized_name", "id"], include=["active"], name="product_name_index"),
-            models.Index(fields=["category", "normalized_name", "id"], name="product_category_index"),
+            models.Index(
+                fields=["business", "normalized_name", "id"],
+                include=["active", "normalized_barcode"],
+                name="product_name_index",
+            ),
+            models.Index(fields=["business", "category", "normalized_name", "id"], name="product_category_index"),
             models.Index(fields=["business", "normalized_barcode"], name="product_barcode_index"),
+            models.Index(
+                fields=["business", "alert_started_at"],
+                condition=Q(alert_started_at__isnull=False),
+                name="product_alert_index",
+            ),
         )
         constraints = (
             models.CheckConstraint(condition=~Q(name=""), name="product_name_present"),
@@ -124,7 +133,10 @@ class StockMovement(TenantModel):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
-        indexes = (models.Index(fields=["product", "created_at", "id"], name="movement_product_index"),)
+        indexes = (
+            models.Index(fields=["product", "created_at", "id"], name="movement_product_index"),
+            models.Index(fields=["business", "created_at", "id"], name="movement_created_index"),
+        )
         constraints = (
             models.CheckConstraint(condition=~Q(delta=0), name="movement_delta_nonzero"),
             models.CheckConstraint(

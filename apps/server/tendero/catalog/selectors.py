@@ -17,7 +17,7 @@ from tendero.catalog.models import (
     StockState,
 )
 from tendero.catalog.restock import SALES_WINDOW_DAYS
-from tendero.core.pagination import PAGE_SIZE
+from tendero.core.pagination import PAGE_SIZE, SearchQuerySet
 from tendero.core.text import build_terms_condition, normalize_text
 
 
@@ -39,7 +39,8 @@ def list_products(
         condition &= Q(active=active)
     if barcode is not None:
         condition &= Q(normalized_barcode=normalize_barcode(barcode))
-    return Product.objects.filter(condition).order_by("normalized_name", "id")
+    products: QuerySet[Product] = SearchQuerySet(Product) if search else Product.objects.all()
+    return products.filter(condition).order_by("normalized_name", "id")
 
 
 def get_product_summary(business: Business) -> dict[str, Any]:

@@ -2,7 +2,7 @@ import json
 from typing import TYPE_CHECKING, Any
 
 from django.core import signing
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -14,6 +14,13 @@ if TYPE_CHECKING:
     from rest_framework.views import APIView
 
 PAGE_SIZE = 50
+
+
+class SearchQuerySet(QuerySet[Any]):
+    """A text search of plain model rows, whose page KeysetPagination finds by id before it reads the rows.
+
+    Row security keeps LIKE from using a trigram index. A query for ids alone scans a covering index, not the table.
+    """
 
 
 class KeysetPagination(BasePagination):
@@ -28,6 +35,9 @@ class KeysetPagination(BasePagination):
         ordering = [str(field) for field in queryset.query.order_by]
         if cursor := request.query_params.get("cursor"):
             queryset = queryset.filter(_build_after_condition(ordering, _decode_cursor(cursor, ordering)))
+        if isinstance(queryset, SearchQuerySet):
+            page_ids = queryset.values("id")[: PAGE_SIZE + 1]
+            queryset = queryset.model.objects.filter(id__in=page_ids).order_by(*ordering)
         rows = list(queryset[: PAGE_SIZE + 1])
         if len(rows) > PAGE_SIZE:
             next_cursor = _encode_cursor(rows[PAGE_SIZE - 1], ordering)

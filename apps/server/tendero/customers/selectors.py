@@ -4,6 +4,7 @@ from django.db.models import Count, Q, QuerySet, Sum
 from django.shortcuts import get_object_or_404
 
 from tendero.accounts.models import Business
+from tendero.core.pagination import SearchQuerySet
 from tendero.core.text import build_terms_condition, normalize_text
 from tendero.customers.models import Customer
 from tendero.customers.search import split_search_terms
@@ -11,17 +12,14 @@ from tendero.customers.search import split_search_terms
 
 def list_customers(*, business: Business, search: str = "") -> QuerySet[Customer]:
     """Match `search` against name, ID number, phone and city."""
-    customers = Customer.objects.filter(business=business).order_by("normalized_name", "id")
     terms = split_search_terms(search)
-    if search and not terms:
-        return customers.none()
-    return customers.filter(build_terms_condition("search_text", terms))
+    customers = _list_matching_customers(business, "search_text", terms)
+    return customers.none() if search and not terms else customers
 
 
 def list_customers_by_name(*, business: Business, search: str = "") -> QuerySet[Customer]:
     """Match `search` against the name alone, for members who may not see the other fields."""
-    terms = normalize_text(search).split()
-    return list_customers(business=business).filter(build_terms_condition("normalized_name", terms))
+    return _list_matching_customers(business, "normalized_name", normalize_text(search).split())
 
 
 def get_customer_with_totals(*, business: Business, customer_id: UUID) -> Customer:
@@ -30,3 +28,10 @@ def get_customer_with_totals(*, business: Business, customer_id: UUID) -> Custom
         order_count=Count("orders", filter=is_counted), total_spent=Sum("orders__total", filter=is_counted, default=0)
     )
     return get_object_or_404(customers, id=customer_id)
+
+
+def _list_matching_customers(business: Business, field_name: str, terms: list[str]) -> QuerySet[Customer]:
+    customers: QuerySet[Customer] = SearchQuerySet(Customer) if terms else Customer.objects.all()
+    return customers.filter(build_terms_condition(field_name, terms), business=business).order_by(
+        "normalized_name", "id"
+    )

@@ -13,6 +13,7 @@ from tendero.customers.selectors import list_customers_by_name
 from tendero.orders.models import Order, OrderItem, OrderStatus, OrderStatusChange
 
 ORDER_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
+MAX_LISTED_CUSTOMER_COUNT = 200
 LIST_FIELDS = ["id", "number", "customer_id", "channel", "status", "total", "item_count", "created_at", "updated_at"]
 LIST_ANNOTATIONS = {"customer_name": F("customer__full_name")}
 
@@ -46,7 +47,7 @@ def list_orders(
     if number_match := ORDER_NUMBER_PATTERN.fullmatch(search):
         condition &= Q(number=int(number_match[1]))
     elif search:
-        condition &= Q(customer__in=list_customers_by_name(business=business, search=search))
+        condition &= _build_customer_name_condition(business, search)
     orders = Order.objects.filter(condition).annotate(**LIST_ANNOTATIONS).order_by("-created_at", "-number")
     return orders.values_list(*LIST_FIELDS, *LIST_ANNOTATIONS, named=True)
 
@@ -69,3 +70,13 @@ def get_order_summary(business: Business) -> dict[str, Any]:
         pending_count=Count("status", filter=Q(status=OrderStatus.PENDING)),
         in_transit_count=Count("status", filter=Q(status=OrderStatus.IN_TRANSIT)),
     )
+
+
+def _build_customer_name_condition(business: Business, search: str) -> Q:
+    """Row security hides the statistics for LIKE, so PostgreSQL cannot tell a rare name from a common one."""
+    customer_ids = list_customers_by_name(business=business, search=search).values_list("id", flat=True)
+    first_ids = list(customer_ids[: MAX_LISTED_CUSTOMER_COUNT + 1])
+    if len(first_ids) <= MAX_LISTED_CUSTOMER_COUNT:
+        return Q(customer_id__in=first_ids)
+    # Inside OR, the subquery filters the newest orders. Alone, it becomes a join that reads and sorts all their orders.
+    return Q(customer_id=first_ids[0]) | Q(customer_id__in=customer_ids)

@@ -128,16 +128,26 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="product",
             index=models.Index(
-                fields=["business", "normalized_name", "id"], include=("active",), name="product_name_index"
+                fields=["business", "normalized_name", "id"],
+                include=("active", "normalized_barcode"),
+                name="product_name_index",
             ),
         ),
         migrations.AddIndex(
             model_name="product",
-            index=models.Index(fields=["category", "normalized_name", "id"], name="product_category_index"),
+            index=models.Index(fields=["business", "category", "normalized_name", "id"], name="product_category_index"),
         ),
         migrations.AddIndex(
             model_name="product",
             index=models.Index(fields=["business", "normalized_barcode"], name="product_barcode_index"),
+        ),
+        migrations.AddIndex(
+            model_name="product",
+            index=models.Index(
+                condition=models.Q(("alert_started_at__isnull", False)),
+                fields=["business", "alert_started_at"],
+                name="product_alert_index",
+            ),
         ),
         migrations.AddConstraint(
             model_name="product",
@@ -172,6 +182,10 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="stockmovement",
             index=models.Index(fields=["product", "created_at", "id"], name="movement_product_index"),
+        ),
+        migrations.AddIndex(
+            model_name="stockmovement",
+            index=models.Index(fields=["business", "created_at", "id"], name="movement_created_index"),
         ),
         migrations.AddConstraint(
             model_name="stockmovement",
