@@ -31,7 +31,7 @@ def process_photo(file: "UploadedFile[bytes]") -> ProcessedPhoto:
         image = _decode_jpeg(file)
     except Image.DecompressionBombError as error:
         raise FieldError("photo", "too_many_pixels", f"must not exceed {MAX_PHOTO_MEGAPIXELS} megapixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise FieldError("photo", "invalid_image", "must be a complete JPEG image") from error
     thumbnail = ImageOps.fit(image, (THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS))
     return ProcessedPhoto(_encode_jpeg(image, PHOTO_QUALITY), _encode_jpeg(thumbnail, THUMBNAIL_QUALITY))

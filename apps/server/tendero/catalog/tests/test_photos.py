@@ -141,6 +141,16 @@ def test_invalid_photo_is_refused_and_changes_nothing(media_directory, owner_cli
     assert (get_product(owner_client, product), count_files(media_directory)) == (expected_product, 0)
 
 
+@pytest.mark.filterwarnings("ignore:Tag data larger than file")
+def test_photo_with_a_corrupt_orientation_is_refused(owner_client, product):
+    # The orientation entry's type changes from short (3) to rational (5).
+    exif = build_rotation_exif().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
+
+    response = upload_photo(owner_client, product, encode_image(exif=exif))
+
+    assert get_field_error_codes(response) == {"photo": "invalid_image"}
+
+
 @pytest.mark.parametrize(("byte_count", "expected_status"), [(10 * 2**20, 201), (10 * 2**20 + 1, 413)])
 def test_photo_size_limit_is_10_mb(owner_client, product, byte_count, expected_status):
     assert upload_photo(owner_client, product, encode_image().ljust(byte_count, b"\0")).status_code == expected_status
@@ -167,6 +177,14 @@ def test_upload_retried_with_one_idempotency_key_adds_one_photo(owner_client, pr
 
     assert response.status_code == 201
     assert len(get_product(owner_client, product)["photos"]) == 1
+
+
+def test_upload_advances_updated_at(owner_client, product):
+    previous_updated_at = get_product(owner_client, product)["updated_at"]
+
+    upload_photo(owner_client, product)
+
+    assert get_product(owner_client, product)["updated_at"] > previous_updated_at
 
 
 def test_cover_photo_moves_to_the_front(owner_client, product, photo_path):

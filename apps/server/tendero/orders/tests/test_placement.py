@@ -78,6 +78,21 @@ def test_items_keep_their_name_and_price_after_a_product_edit(owner_client, cust
     assert (item["name_snapshot"], item["unit_price"]) == ("Cola", "3.50")
 
 
+def test_order_detail_shows_the_notes(owner_client, customer_client, product):
+    order_id = place_order(customer_client, (product, 1), notes="Ring twice").json()["id"]
+
+    assert owner_client.get(f"/orders/{order_id}").json()["notes"] == "Ring twice"
+
+
+def test_order_detail_shows_the_customer_contact(owner_client, customer_client, product):
+    contact = {"full_name": "Ana Paz", "phone": "+593991234567", "email": "ana@example.com"}
+    customer_client.patch("/storefront/me", contact)
+
+    order_id = place_order(customer_client, (product, 1)).json()["id"]
+
+    assert owner_client.get(f"/orders/{order_id}").json()["customer"].items() >= contact.items()
+
+
 def test_order_keeps_the_profile_address_that_it_was_placed_with(owner_client, customer_client, product):
     customer_client.patch("/storefront/me", {"address": "Sucre 12", "city": "Quito"})
     order_id = place_order(customer_client, (product, 1)).json()["id"]

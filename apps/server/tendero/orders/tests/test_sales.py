@@ -38,6 +38,12 @@ def test_sale_records_the_member(owner, owner_client, product):
     assert record_sale(owner_client, (product, 1)).json()["created_by_name"] == owner.display_name
 
 
+def test_sale_movement_records_the_member(owner, owner_client, product):
+    record_sale(owner_client, (product, 1))
+
+    assert owner_client.get("/stock-movements").json()["results"][0]["member_name"] == owner.display_name
+
+
 def test_sale_repeated_with_one_idempotency_key_is_recorded_once(staff_client, product):
     for _ in range(2):
         record_sale(staff_client, (product, 1), headers={"Idempotency-Key": "sale-key"})

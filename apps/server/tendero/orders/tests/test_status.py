@@ -84,6 +84,17 @@ def test_cancelling_an_in_transit_order_restores_stock(owner_client, order_id, p
     assert get_product(owner_client, product)["stock"] == 10
 
 
+def test_cancel_movement_records_the_member_and_the_order(owner, owner_client, order_id):
+    change_status(owner_client, order_id, "pending", "cancelled")
+
+    movement = owner_client.get("/stock-movements").json()["results"][0]
+    assert (movement["member_name"], movement["order_id"], movement["order_number"]) == (
+        owner.display_name,
+        order_id,
+        1,
+    )
+
+
 def test_cancelling_restores_the_stock_of_an_inactive_product(owner_client, order_id, product):
     update_product(owner_client, product, active=False)
 

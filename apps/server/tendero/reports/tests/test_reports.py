@@ -52,6 +52,12 @@ def test_largest_inventory_value_is_exact(business, owner_client):
     assert owner_client.get("/reports/inventory").json()["sale_value"] == "9999999989990000000.01"
 
 
+def test_percentage_rounds_half_up(owner_client):
+    create_product(owner_client, cost_price="87.75", sale_price="100.00", stock=1)
+
+    assert owner_client.get("/reports/inventory").json()["margin_percent"] == 12.3
+
+
 def test_percentage_that_rounds_to_zero_has_no_sign(owner_client):
     create_product(owner_client, cost_price="1000.01", sale_price="1000.00", stock=1)
 

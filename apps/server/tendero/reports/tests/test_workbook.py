@@ -49,6 +49,13 @@ def test_export_uses_the_requested_language(owner_client, order_id):
     assert row["Estado"] == "Pendiente"
 
 
+def test_export_defaults_to_the_account_language(owner, owner_client):
+    owner.account.language = "es"
+    owner.account.save()
+
+    assert export_workbook(owner_client).sheetnames == ["Resumen", "Pedidos", "Líneas", "Inventario"]
+
+
 def test_summary_has_number_and_date_cells(business, owner_client, order_id):
     assert read_rows(export_workbook(owner_client)["Summary"]) == [
         {
