@@ -141,7 +141,7 @@ def test_invalid_photo_is_refused_and_changes_nothing(media_directory, owner_cli
     assert (get_product(owner_client, product), count_files(media_directory)) == (expected_product, 0)
 
 
-@pytest.mark.filterwarnings("ignore:Tag data larger than file")
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
 def test_photo_with_a_corrupt_orientation_is_refused(owner_client, product):
     # The orientation entry's type changes from short (3) to rational (5).
     exif = build_rotation_exif().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
