@@ -57,7 +57,7 @@ interface Tour {
 export const defineTour = (title: string, runTour: (tour: Tour) => Promise<void>) => {
   for (const [language, texts] of Object.entries({ en, es })) {
     test.describe(`@${language}`, () => {
-      test.use({ locale: language, deviceScaleFactor: 2 });
+      test.use({ locale: language, deviceScaleFactor: 1.5 });
       test(title, async ({ page }) => {
         test.setTimeout(600_000);
         await runTour({

@@ -36,13 +36,6 @@ const TabButton = ({ name, isSelected, onPress, badge }: TabButtonProps) => {
     >
       <View style={[styles.indicator, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface }]}>
         <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} size={22} color={color} />
-        {badge && (
-          <View style={[styles.badge, { backgroundColor: colors.error }]}>
-            <Text variant="caption" weight="bold" color="onError" allowFontScaling={false}>
-              {badge.text}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant="caption"
@@ -55,6 +48,13 @@ const TabButton = ({ name, isSelected, onPress, badge }: TabButtonProps) => {
       >
         {title}
       </Text>
+      {badge && (
+        <View style={[styles.badge, { backgroundColor: colors.error }]}>
+          <Text variant="caption" weight="bold" color="onError" allowFontScaling={false}>
+            {badge.text}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 };
@@ -91,8 +91,9 @@ const styles = StyleSheet.create({
   label: { letterSpacing: -0.25 },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 2,
+    top: 5,
+    left: '50%',
+    marginLeft: spacing.sm,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
