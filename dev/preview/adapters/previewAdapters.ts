@@ -28,8 +28,11 @@ export const previewAdapters: DeviceAdapters = {
       listener(navigator.onLine);
       return subscribeToWindowEvents(['online', 'offline'], () => listener(navigator.onLine));
     },
-    // A browser cannot set handshake headers.
-    createSocket: (url, token) => new WebSocket(`${url}?token=${token}`),
+    createSocket: (url, token) => {
+      // A browser cannot set handshake headers.
+      simulatedDevice.socket = new WebSocket(`${url}?token=${token}`);
+      return simulatedDevice.socket;
+    },
   },
   haptics: {
     signalSuccess: () => undefined,

@@ -15,6 +15,8 @@ export const simulatedDevice = {
   copiedTexts: [] as string[],
   notifications: [] as { title: string; body: string }[],
   newOrderHapticCount: 0,
+  /** The socket that the app created last. */
+  socket: undefined as WebSocket | undefined,
   scanBarcode: (barcode: string): void => {
     window.dispatchEvent(new CustomEvent('barcodescan', { detail: barcode }));
   },
