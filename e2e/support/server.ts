@@ -1,8 +1,13 @@
 /** Sets up test data the way a provider, an owner and the customer app do: by commands and HTTP. */
-import { randomUUID } from 'node:crypto';
+import { issueCredentials } from './accounts';
+import { API_URL } from './stack';
 
-import { API_URL, SERVER_ENVIRONMENT } from './stack';
-import { runPython } from '../../dev/scripts/processes';
+export interface Login {
+  email: string;
+  password: string;
+}
+
+export type Store = Awaited<ReturnType<typeof createStore>>;
 
 export const createClient = (token?: string) => {
   const sendRequest = async (method: string, route: string, body?: object) => {
@@ -20,26 +25,25 @@ export const createClient = (token?: string) => {
   };
 };
 
-const runCommand = (name: string, options: Record<string, string>, input?: string) => {
-  const args = Object.entries(options).flatMap(([option, value]) => (value ? [`--${option}`, value] : [`--${option}`]));
-  runPython(['manage.py', name, ...args], SERVER_ENVIRONMENT, { input, stdio: ['pipe', 'ignore', 'inherit'] });
-};
+export const createSession = (login: Login) => createClient().post('/auth/login', login);
 
-export const createAccount = (name: string) => {
-  const login = { email: `${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
-  runCommand('create_account', { email: login.email, name, 'password-stdin': '' }, login.password);
-  return login;
-};
+/** Returns what a sign-in would, without the cost of checking a password. */
+const getSession = async (token: string) => ({ token, member: (await createClient(token).get('/auth/me')).member });
 
-export const createSession = (login: { email: string; password: string }) => createClient().post('/auth/login', login);
+/** Creates an account that is not linked to a business. */
+export const createAccount = async (name: string) => {
+  const { token, ...login } = await issueCredentials(name);
+  return { token, login };
+};
 
 /** Creates an empty business. `businessOptions` overrides the options of the create_business command. */
 export const createStore = async (businessOptions: Record<string, string> = {}, ownerName = 'Olga Mena') => {
-  const login = createAccount(ownerName);
   const defaults = { name: 'Corner Shop', currency: 'USD', country: 'EC', timezone: 'America/Guayaquil' };
-  runCommand('create_business', { ...defaults, ...businessOptions, 'owner-email': login.email });
-  const session = await createSession(login);
-  const api = createClient(session.token);
+  const { token: ownerToken, ...login } = await issueCredentials(ownerName, { ...defaults, ...businessOptions });
+  const session = await getSession(ownerToken);
+  const api = createClient(ownerToken);
+
+  const addCategory = (name: string) => api.post('/categories', { name });
 
   const addProduct = (values = {}) =>
     api.post('/products', { name: 'Apple juice', cost_price: '2.00', sale_price: '3.50', stock: 10, ...values });
@@ -59,12 +63,17 @@ export const createStore = async (businessOptions: Record<string, string> = {}, 
     return { ...customer, placeOrder };
   };
 
+  /** Places an order of `qty` units for a new product and a new customer, both with the default values. */
+  const addOrder = async (qty = 1, fields = {}) => (await addCustomer()).placeOrder(await addProduct(), qty, fields);
+
+  const changeOrderStatus = (order: { id: string; status: string }, status: string) =>
+    api.post(`/orders/${order.id}/status`, { expected_status: order.status, status });
+
   const addStaff = async (permissions: string[], name = 'Saúl Prado') => {
-    const staffLogin = createAccount(name);
+    const { token, login: staffLogin } = await createAccount(name);
     const member = await api.post('/members', { email: staffLogin.email, permissions });
-    const staffSession = await createSession(staffLogin);
-    return { id: member.id, login: staffLogin, session: staffSession, api: createClient(staffSession.token) };
+    return { id: member.id, login: staffLogin, session: await getSession(token), api: createClient(token) };
   };
 
-  return { login, session, api, addProduct, addCustomer, addStaff };
+  return { login, session, api, addCategory, addProduct, addCustomer, addOrder, changeOrderStatus, addStaff };
 };

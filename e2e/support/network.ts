@@ -1,0 +1,45 @@
+/** Faults in the network between one page and the server. */
+import type { Page, WebSocketRoute } from '@playwright/test';
+
+import { API_URL } from './stack';
+
+export const API_URL_PATTERN = `${API_URL}/**`;
+
+/** Leaves the requests that match `urlPattern` unanswered until the returned function is called. */
+export const holdRequests = async (page: Page, urlPattern: string) => {
+  let releaseRequests!: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+};
+
+/** The next POST that matches `urlPattern` reaches the server, and its response does not reach the app. */
+export const dropNextResponse = async (page: Page, urlPattern: string) => {
+  let isDropped = false;
+  await page.route(urlPattern, async (route) => {
+    if (isDropped || route.request().method() !== 'POST') return route.continue();
+    isDropped = true;
+    await route.fetch();
+    await route.abort();
+  });
+};
+
+/** Proxies the live socket so that a test can cut it. Call it before the app opens. */
+export const interceptSocket = async (page: Page) => {
+  let isBlocked = false;
+  let openSocket: WebSocketRoute | undefined;
+  await page.routeWebSocket(/\/live/, (socket) => {
+    if (isBlocked) return socket.close();
+    openSocket = socket;
+    return socket.connectToServer();
+  });
+  return {
+    disconnect: async () => {
+      isBlocked = true;
+      await openSocket?.close();
+    },
+    allowConnections: () => {
+      isBlocked = false;
+    },
+  };
+};
