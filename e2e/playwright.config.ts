@@ -11,6 +11,10 @@ const findChromium = (): string =>
     encoding: 'utf8',
   }).trim();
 
+// Chromium preloads its address bar popups for each test's window, which takes more CPU time than starting the app.
+// This list replaces Playwright's own, so it repeats PaintHolding, which drops input after a navigation.
+const DISABLED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PaintHolding'];
+
 export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'playwright'),
   fullyParallel: true,
@@ -26,7 +30,10 @@ export default defineConfig({
     timezoneId: 'Europe/Madrid',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
