@@ -75,7 +75,7 @@ export interface DeviceAdapters {
     pickSpreadsheet: () => Promise<(LocalFile & { size?: number }) | null>;
     createUploadPart: (file: LocalFile) => Promise<Blob>;
     shareWorkbook: (request: DownloadRequest, fileName: string) => Promise<void>;
-    /** Deletes downloaded workbooks and cached images. */
+    /** Deletes downloaded workbooks, the app's copies of picked files, and cached images. */
     clearCachedFiles: () => Promise<void>;
   };
   sharing: {

@@ -1,23 +1,45 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useColors } from '@tendero/ui';
 import { parseISO } from 'date-fns/parseISO';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { formatIsoDay } from '../../format/days';
+import { useLanguage } from '../../i18n/language';
 import type { DatePickerProps } from '../adapters';
 
-/** A dialog on Android and an inline calendar on iOS. */
-export const NativeDatePicker = ({ label, day, maxDay, onChange, onDismiss }: DatePickerProps) => (
+/** Opens once: the library's component resets the user's selection whenever a callback prop changes identity. */
+const AndroidDateDialog = ({ day, maxDay, onChange, onDismiss }: DatePickerProps) => {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseISO(day),
+      maximumDate: parseISO(maxDay),
+      onValueChange: (_, date) => onChange(formatIsoDay(date)),
+      onDismiss,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+};
+
+const IosInlineCalendar = ({ label, day, maxDay, onChange }: DatePickerProps) => (
   <DateTimePicker
-    aria-label={label}
+    accessibilityLabel={label}
     mode="date"
-    display={Platform.OS === 'ios' ? 'inline' : 'default'}
-    locale={useTranslation().i18n.language}
+    display="inline"
+    locale={useLanguage()}
     accentColor={useColors().primary}
     value={parseISO(day)}
     maximumDate={parseISO(maxDay)}
     onValueChange={(_, date) => onChange(formatIsoDay(date))}
-    onDismiss={onDismiss}
   />
 );
+
+export const NativeDatePicker = (props: DatePickerProps) =>
+  Platform.OS === 'android' ? <AndroidDateDialog {...props} /> : <IosInlineCalendar {...props} />;

@@ -8,7 +8,9 @@ import type { DeviceAdapters } from '../adapters';
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const XLSX_TYPE_IDENTIFIER = 'org.openxmlformats.spreadsheetml.sheet';
 
-const getDownloadDirectory = (): Directory => new Directory(Paths.cache, 'downloads');
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+/** The pickers, the camera and the resizer each keep their output in a cache directory of their own. */
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'Camera', 'ImageManipulator'];
 
 export const files: DeviceAdapters['files'] = {
   pickSpreadsheet: async () => {
@@ -22,15 +24,17 @@ export const files: DeviceAdapters['files'] = {
   createUploadPart: async ({ uri, name, type }) => ({ uri, name, type }) as unknown as Blob,
 
   shareWorkbook: async ({ url, headers }, fileName) => {
-    const directory = getDownloadDirectory();
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
     directory.create({ idempotent: true });
     const file = await File.downloadFileAsync(url, new File(directory, fileName), { headers, idempotent: true });
     await shareAsync(file.uri, { mimeType: XLSX_MIME_TYPE, UTI: XLSX_TYPE_IDENTIFIER });
   },
 
   clearCachedFiles: async () => {
-    const directory = getDownloadDirectory();
-    if (directory.exists) directory.delete();
+    for (const directoryName of [DOWNLOAD_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, directoryName);
+      if (directory.exists) directory.delete();
+    }
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
@@ -25,6 +26,13 @@ const createAndroidChannel = async (): Promise<void> => {
   });
 };
 
+const getPermission = async () => {
+  const permission = await Notifications.getPermissionsAsync();
+  // Android 13 reports "denied" before its first prompt too; only canAskAgain tells that from a refusal.
+  const canPrompt = !permission.granted && permission.canAskAgain;
+  return canPrompt ? { ...permission, status: PermissionStatus.UNDETERMINED } : permission;
+};
+
 const requestPermission = async () => {
   // Android 13 shows the prompt only after a channel exists.
   await createAndroidChannel();
@@ -32,7 +40,7 @@ const requestPermission = async () => {
 };
 
 export const notifications: DeviceAdapters['notifications'] = {
-  permission: createDevicePermission(Notifications.getPermissionsAsync, requestPermission),
+  permission: createDevicePermission(getPermission, requestPermission),
 
   showStockAlert: async (content) => {
     await createAndroidChannel();

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 
 import type { DeviceAdapters } from '../adapters';
@@ -10,9 +9,10 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { network } from './network';
 import { notifications } from './notifications';
 import { photos } from './photos';
+import { secureStorage } from './secureStorage';
 
 export const phoneAdapters: DeviceAdapters = {
-  secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+  secureStorage,
   network,
   haptics: {
     signalSuccess: () => void impactAsync(ImpactFeedbackStyle.Light),

@@ -1,0 +1,10 @@
+import { setItemAsync } from 'expo-secure-store';
+
+import { secureStorage } from './secureStorage';
+
+jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly' }));
+
+it('stores a value so that a backup cannot move it to another phone', async () => {
+  await secureStorage.setItem('session', 'token');
+  expect(setItemAsync).toHaveBeenCalledWith('session', 'token', { keychainAccessible: 'thisDeviceOnly' });
+});
