@@ -8,9 +8,10 @@ import {
   spacing,
   useColors,
 } from '@tendero/ui';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useInsertionEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ErrorNotice } from './ErrorNotice';
 import { QueryFallback } from './QueryFallback';
@@ -20,6 +21,7 @@ import { useIsOffline } from '../offline/connectivity';
 import type { IdentifiedRow, PagedRows } from '../queries/pagedRows';
 
 const SCROLLED_OFFSET = 48;
+const CARET_CLEARANCE = 48;
 
 interface PagedListProps<Row> {
   list: PagedRows<Row>;
@@ -35,6 +37,11 @@ interface PagedListProps<Row> {
   /** Keeps a scrolled list still when rows are inserted above the visible ones. */
   isAnchored?: boolean;
 }
+
+/** An edge-to-edge Android window does not shrink for the keyboard, so the list makes room itself. */
+const ListScrollView = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={CARET_CLEARANCE} />
+);
 
 const ListEnd = ({ list }: { list: PagedRows<unknown> }) => {
   const { t } = useTranslation();
@@ -53,11 +60,17 @@ const ListEnd = ({ list }: { list: PagedRows<unknown> }) => {
 export const PagedList = <Row extends IdentifiedRow>(props: PagedListProps<Row>) => {
   const { list, renderRow, emptyState, skeleton, getSection, header, filterKey, hasFloatingButton, isAnchored } = props;
   const flashList = useRef<FlashListRef<Row>>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.lg);
 
   useScrollToTop(flashList);
   useEffect(() => flashList.current?.scrollToTop({ animated: false }), [filterKey]);
+
+  // At the top, a new row must push the others down. This call makes FlashList skip its next offset correction, which
+  // runs in a layout effect. Toggling maintainVisibleContentPosition instead leaves iOS with a stale anchor.
+  useInsertionEffect(() => {
+    const isAtTop = (flashList.current?.getAbsoluteLastScrollOffset() ?? 0) <= SCROLLED_OFFSET;
+    if (isAnchored && isAtTop) flashList.current?.prepareForLayoutAnimationRender();
+  }, [isAnchored, list.rows]);
 
   const renderItem: ListRenderItem<Row> = ({ item: row, index }) => {
     const previousRow = list.rows?.[index - 1];
@@ -84,11 +97,10 @@ export const PagedList = <Row extends IdentifiedRow>(props: PagedListProps<Row>)
       refreshControl={useRefreshControl(list.refetch)}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1.5}
-      onScroll={isAnchored ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET) : undefined}
-      maintainVisibleContentPosition={{ disabled: !isScrolled }}
+      maintainVisibleContentPosition={{ disabled: !isAnchored }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={ListScrollView}
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { Touchable } from '../controls/Touchable';
 import { type Tone, tones } from '../theme/colors';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
@@ -18,10 +19,11 @@ interface NoticeProps {
 
 export const Notice = ({ tone, message, icon = 'alert-circle-outline', action, trailing }: NoticeProps) => {
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'error' || tone === 'warning' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Text aria-live="polite" variant="secondary" weight="medium" color={foreground} style={styles.message}>
+      <Text variant="secondary" weight="medium" color={foreground} style={styles.message}>
         {message}
       </Text>
       {trailing}

@@ -1,14 +1,18 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../content/Text';
+import { useAnnouncement } from '../content/useAnnouncement';
 import { spacing } from '../theme/dimensions';
 
-export const FieldError = ({ message }: { message?: string }) =>
-  message ? (
-    <Text aria-live="polite" variant="caption" weight="medium" color="error" style={styles.message}>
+export const FieldError = ({ message }: { message?: string }) => {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Text variant="caption" weight="medium" color="error" style={styles.message}>
       {message}
     </Text>
-  ) : null;
+  );
+};
 
 const styles = StyleSheet.create({
   message: { marginTop: spacing.xs, marginHorizontal: spacing.xs },

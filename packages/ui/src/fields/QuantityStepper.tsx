@@ -28,6 +28,8 @@ export const QuantityStepper = ({ value, onChangeText, onStep, labels, isCompact
         value={value}
         onChangeText={onChangeText}
         inputMode="numeric"
+        enterKeyHint="done"
+        inputAccessoryViewButtonLabel="OK"
         selectTextOnFocus
         allowFontScaling={false}
         cursorColor={colors.primary}

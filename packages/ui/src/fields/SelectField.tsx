@@ -32,7 +32,12 @@ export const SelectField = ({ label, value, onPress, icon, error, isActive, isDi
           isActive && { borderColor: colors.primary, borderWidth: 2 },
         ]}
       >
-        <Text variant="caption" color="onSurfaceVariant" style={[styles.label, { backgroundColor: colors.surface }]}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.25}
+          style={[styles.label, { backgroundColor: colors.surface }]}
+        >
           {label}
         </Text>
         <Text color={isDisabled ? 'onSurfaceVariant' : 'onSurface'} numberOfLines={2}>

@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, use, useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Text } from '../content/Text';
@@ -28,14 +28,21 @@ export const useConfirmation = (): RequestConfirmation => use(ConfirmationContex
 
 const ConfirmationDialog = (props: OpenConfirmation) => {
   const { title, message, confirmLabel, dismissLabel, isDestructive, onAnswer } = props;
+  // On iOS, Paper would resolve a percentage against a wrapper that is only as tall as the dialog.
+  const maxHeight = useWindowDimensions().height * 0.8;
   return (
     <Modal
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel={title}
-      contentContainerStyle={[styles.dialog, { backgroundColor: useColors().surface }]}
+      contentContainerStyle={[styles.dialog, { maxHeight, backgroundColor: useColors().surface }]}
     >
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -81,7 +88,7 @@ export const ConfirmationProvider = ({ children }: PropsWithChildren) => {
 };
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '86%', maxWidth: 400, maxHeight: '90%', borderRadius: radius.sheet },
+  dialog: { alignSelf: 'center', width: '86%', maxWidth: 400, borderRadius: radius.sheet },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
   buttons: { gap: spacing.xs, marginTop: spacing.md },
 });

@@ -23,6 +23,13 @@ const SheetBackground = ({ style }: BottomSheetBackgroundProps) => (
 
 const SheetHandle = () => <View style={[styles.handle, { backgroundColor: useColors().outline }]} />;
 
+/** VoiceOver ignores the siblings of a modal view, which here are the screens under the sheet. */
+const SheetContainer = ({ children }: PropsWithChildren) => (
+  <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+    {children}
+  </View>
+);
+
 interface SheetProps {
   label: string;
   closeLabel: string;
@@ -72,6 +79,7 @@ export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildre
       accessibilityLabel={null}
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -92,6 +100,7 @@ export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildre
 };
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
   handle: { alignSelf: 'center', width: 36, height: 4, marginVertical: 10, borderRadius: radius.pill },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, use, useCallback, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { Text } from '../content/Text';
@@ -19,6 +19,8 @@ export const SnackbarProvider = ({ children }: PropsWithChildren) => {
   const [snackbar, setSnackbar] = useState({ key: 0, message: '', isVisible: false });
 
   const showSnackbar = useCallback((message: string) => {
+    // The keyboard would cover the message.
+    Keyboard.dismiss();
     setSnackbar(({ key }) => ({ key: key + 1, message, isVisible: true }));
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

@@ -16,7 +16,9 @@ import { CategoryField } from './CategoryField';
 import { MarginNotice } from './MarginNotice';
 
 const NEXT_KEY_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
-const COUNT_PROPS = { inputMode: 'numeric', enterKeyHint: 'done' } as const;
+/** The button above an iOS number pad is otherwise always in English. */
+const NUMBER_PAD_PROPS = { inputAccessoryViewButtonLabel: 'OK' };
+const COUNT_PROPS = { ...NUMBER_PAD_PROPS, inputMode: 'numeric', enterKeyHint: 'done' } as const;
 
 type TextFieldName = Exclude<keyof ProductValues, 'category_id' | 'active'>;
 
@@ -31,7 +33,7 @@ export const ProductFields = ({ product, values }: { product: Product | undefine
   const priceInput = useRef<TextInput>(null);
 
   const getFieldProps = (name: TextFieldName) => ({ name, label: t(`productFields.${name}`), value: values[name] });
-  const priceProps = { inputMode: 'decimal', prefix: currencySymbol } as const;
+  const priceProps = { ...NUMBER_PAD_PROPS, inputMode: 'decimal', prefix: currencySymbol } as const;
 
   const handleScanPress = () => navigation.navigate('Scanner', { purpose: 'fillBarcode' });
   const adjustAction = {
