@@ -453,6 +453,7 @@ export const en = {
   },
   reports: {
     totalSales: 'Total sales',
+    noSales: 'Your daily sales are charted here once this range has an order.',
     change: '{{change}}% vs {{period}}',
     dailyChart: 'Daily sales over {{barCount}} days. Best day: {{best}}',
     monthlyChart: 'Monthly sales over {{barCount}} months. Best month: {{best}}',
@@ -597,6 +598,7 @@ export const en = {
     noProblemsMessage: 'Every row in the file was understood.',
     confirm_one: 'Import {{count, number}} product',
     confirm_other: 'Import {{count, number}} products',
+    answerFirst: 'Answer the question first',
     nothingToImport: 'Nothing to import',
     runningTitle: 'Importing your products',
     runningMessage: "You can leave this screen. The catalog updates when it's done.",

@@ -454,6 +454,7 @@ export const es: typeof en = {
   },
   reports: {
     totalSales: 'Ventas totales',
+    noSales: 'Aquí verás tus ventas diarias cuando este período tenga algún pedido.',
     change: '{{change}}% vs. {{period}}',
     dailyChart: 'Ventas diarias de {{barCount}} días. Mejor día: {{best}}',
     monthlyChart: 'Ventas mensuales de {{barCount}} meses. Mejor mes: {{best}}',
@@ -599,6 +600,7 @@ export const es: typeof en = {
     noProblemsMessage: 'Se entendieron todas las filas del archivo.',
     confirm_one: 'Importar {{count, number}} producto',
     confirm_other: 'Importar {{count, number}} productos',
+    answerFirst: 'Responde primero la pregunta',
     nothingToImport: 'Nada que importar',
     runningTitle: 'Importando tus productos',
     runningMessage: 'Puedes salir de esta pantalla. El catálogo se actualiza al terminar.',

@@ -4,7 +4,7 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
-import { FIELD_HEIGHT, radius, spacing } from '../theme/dimensions';
+import { FIELD_HEIGHT, FIELD_LABEL_OFFSET, radius, spacing } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
 
 interface SelectFieldProps {
@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: FIELD_HEIGHT,
-    marginTop: 6,
+    marginTop: FIELD_LABEL_OFFSET,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg - 1,
     borderWidth: 1,
     borderRadius: radius.input,

@@ -6,7 +6,7 @@ import { FieldError } from './FieldError';
 import { InputContext } from './InputContext';
 import type { IconName } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
+import { FIELD_HEIGHT, FIELD_LABEL_OFFSET, radius, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'left' | 'right' | 'ref' | 'style'> {
@@ -46,6 +46,12 @@ export const TextField = ({ label, error, prefix, action, ...props }: TextFieldP
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.input },
   contentBeforeAction: { paddingRight: TOUCH_TARGET_SIZE + spacing.xs },
-  multilineContent: { minHeight: 112 },
-  action: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  multilineContent: { minHeight: 104 },
+  action: {
+    position: 'absolute',
+    top: FIELD_LABEL_OFFSET,
+    right: spacing.xs,
+    height: FIELD_HEIGHT,
+    justifyContent: 'center',
+  },
 });

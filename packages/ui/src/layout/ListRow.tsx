@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { SecondaryText, Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { ROW_MIN_HEIGHT, spacing } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
+
+/** A trailing amount that leaves the texts less than this moves below them. */
+const MIN_TEXT_WIDTH = 116;
 
 interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked'> {
   title: ReactNode;
@@ -27,7 +30,7 @@ export const ListRow = (props: ListRowProps) => {
     <>
       {leading}
       <View style={[styles.body, dividerStyle, isCompact && styles.compact, Boolean(action) && styles.beforeAction]}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * Dimensions.get('window').fontScale }]}>
           {typeof title === 'string' ? (
             <Text weight="semibold" numberOfLines={2}>
               {title}
@@ -65,15 +68,17 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     minHeight: ROW_MIN_HEIGHT,
     paddingVertical: spacing.sm,
     paddingRight: spacing.lg,
   },
   compact: { minHeight: 56 },
   beforeAction: { paddingRight: spacing.xs },
-  texts: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '60%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  trailing: { alignItems: 'flex-end', gap: spacing.xs, marginLeft: 'auto' },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
 });

@@ -90,7 +90,7 @@ export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildre
           role="dialog"
           aria-label={label}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[styles.content, { marginBottom: insets.bottom + spacing.lg }]}
         >
           <InputContext value={SHEET_INPUT}>{children}</InputContext>
         </View>

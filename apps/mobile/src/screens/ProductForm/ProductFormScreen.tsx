@@ -46,7 +46,9 @@ const ProductForm = ({ product, navigation, route }: ProductFormProps) => {
     <>
       <ErrorNotice error={form.submitError} />
       {form.submitCount > 0 && !form.isValid && <Notice tone="error" message={t('validation.checkFields')} />}
-      {photoError && <Notice tone="warning" message={`${t('product.photosFailed')} ${getErrorText(photoError)}`} />}
+      {photoError && form.isValid && (
+        <Notice tone="warning" message={`${t('product.photosFailed')} ${getErrorText(photoError)}`} />
+      )}
       {form.isSubmitting && photoDraft.uploadPercent !== undefined && (
         <ProgressBar label={t('product.uploadingPhotos')} percent={photoDraft.uploadPercent} />
       )}

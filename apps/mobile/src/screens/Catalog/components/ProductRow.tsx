@@ -1,5 +1,5 @@
 import type { Product } from '@tendero/api';
-import { ListRow, Text } from '@tendero/ui';
+import { ListRow, SecondaryText, Text } from '@tendero/ui';
 import { memo } from 'react';
 
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
@@ -24,7 +24,7 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps) {
       onLongPress={onLongPress && (() => onLongPress(product))}
       leading={<ProductThumbnail url={product.photos[0]?.thumbnail_url} />}
       title={product.name}
-      subtitle={categoryName}
+      subtitle={categoryName ? <SecondaryText numberOfLines={1}>{categoryName}</SecondaryText> : undefined}
       trailing={
         <>
           <Text weight="semibold">{formatMoney(product.sale_price)}</Text>

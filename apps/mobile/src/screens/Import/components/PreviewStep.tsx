@@ -29,6 +29,7 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
   const appliedCount = counts.new + counts.changed;
   const rowCount = appliedCount + counts.unchanged + counts.skipped + counts.error;
   const newCategoryCount = preview.new_category_names.length;
+  const confirmLabel = appliedCount > 0 ? t('import.confirm', { count: appliedCount }) : t('import.nothingToImport');
 
   const changeOptions = (options: Schemas['PatchedImportOptionsRequest']) =>
     updateImport.mutate(options, { onSuccess: (newPreview) => onPreviewChange(newPreview) });
@@ -79,14 +80,14 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
         {preview.mapping.stock !== null && (
           <Notice tone="primary" icon="information-outline" message={t('import.stockNote')} />
         )}
-        <ProblemSummary preview={preview} />
+        {!numberQuestion && <ProblemSummary preview={preview} />}
         <ColumnMapping preview={preview} onChange={(mapping) => changeOptions({ mapping })} />
         <SampleRows rows={preview.sample_rows} />
       </ScrollingContent>
       <Footer>
         <ErrorNotice error={updateImport.error ?? confirmImport.error} />
         <WriteButton
-          label={appliedCount > 0 ? t('import.confirm', { count: appliedCount }) : t('import.nothingToImport')}
+          label={numberQuestion ? t('import.answerFirst') : confirmLabel}
           isDisabled={appliedCount === 0 || numberQuestion !== null}
           isLoading={updateImport.isPending || confirmImport.isPending}
           onPress={() => confirmImport.mutate(preview.id, { onSuccess: (job) => onConfirmed(job) })}

@@ -54,7 +54,7 @@ export const StatusTimeline = ({ order }: { order: OrderDetail }) => {
             <SecondaryText weight="semibold" color={step.at ? 'onSurface' : 'onSurfaceVariant'} align="center">
               {t(`order.steps.${step.name}`)}
             </SecondaryText>
-            <SecondaryText variant="caption" align="center" numberOfLines={4}>
+            <SecondaryText variant="caption" align="center" numberOfLines={3}>
               {step.at ? formatShortDateTime(step.at) : t('order.stepAhead')}
               {step.memberName && `\n${step.memberName}`}
             </SecondaryText>

@@ -28,7 +28,9 @@ export const AddPhotoButton = ({ photoCount, isLoading, isDisabled, onPress }: A
       ) : (
         <Icon name="camera-plus-outline" size={26} color={isDisabled ? 'outline' : 'primary'} />
       )}
-      <SecondaryText variant="caption">{t('photos.count', { photoCount, max: MAX_PHOTO_COUNT })}</SecondaryText>
+      <SecondaryText aria-hidden variant="caption">
+        {t('photos.count', { photoCount, max: MAX_PHOTO_COUNT })}
+      </SecondaryText>
     </Touchable>
   );
 };

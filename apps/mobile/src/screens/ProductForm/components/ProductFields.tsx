@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Product } from '@tendero/api';
-import { spacing, SwitchRow } from '@tendero/ui';
+import { FieldPair, spacing, SwitchRow } from '@tendero/ui';
 import { useFormikContext } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useHasPermission } from '../../../auth/membership';
 import { useFormats } from '../../../format/FormatsProvider';
-import { FieldPair } from '../../../forms/FieldPair';
 import { FormTextField } from '../../../forms/FormTextField';
 import { AdjustStockSheet } from '../../Stock/components/AdjustStockSheet';
 import type { ProductValues } from '../productValues';

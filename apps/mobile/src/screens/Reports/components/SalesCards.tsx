@@ -34,7 +34,12 @@ export const SalesCards = ({ report }: { report: Schemas['SalesReport'] }) => {
           </Text>
           <ChangeBadge period={report.previous_period} />
         </Row>
-        {report.daily_sales.length > 1 && <SalesChart dailySales={report.daily_sales} />}
+        {report.order_count === 0 && (
+          <Text variant="secondary" color="onHighlightVariant">
+            {t('reports.noSales')}
+          </Text>
+        )}
+        {sales > 0 && report.daily_sales.length > 1 && <SalesChart dailySales={report.daily_sales} />}
       </Card>
       <StatTiles
         stats={[

@@ -32,7 +32,7 @@ const Bars = ({ bars, bestBar, selectedBar, onSelect }: BarsProps) => {
     return bar.hundredths > 0 ? colors.highlightBar : colors.highlightVariant;
   };
   const data = bars.map((bar) => ({
-    value: Math.max(bar.hundredths / (bestBar.hundredths || 1), MIN_BAR_FRACTION),
+    value: Math.max(bar.hundredths / bestBar.hundredths, MIN_BAR_FRACTION),
     frontColor: getBarColor(bar),
   }));
 

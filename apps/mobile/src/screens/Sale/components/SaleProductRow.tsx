@@ -1,5 +1,5 @@
 import type { Product } from '@tendero/api';
-import { IconButton, ListRow, QuantityStepper, Row, Text } from '@tendero/ui';
+import { IconButton, ListRow, QuantityStepper, Row, Text, useIsNarrowScreen } from '@tendero/ui';
 import { type Dispatch, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ export const SaleProductRow = memo(function SaleProductRow(props: SaleProductRow
   const { product, quantity, hasDivider, dispatch } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormats();
+  const isNarrow = useIsNarrowScreen();
   const { name } = product;
   const labels = {
     input: t('sale.quantityOf', { name }),
@@ -37,7 +38,7 @@ export const SaleProductRow = memo(function SaleProductRow(props: SaleProductRow
     <ListRow
       hasDivider={hasDivider}
       onPress={() => handleStep(1)}
-      leading={<ProductThumbnail url={product.photos[0]?.thumbnail_url} size={44} />}
+      leading={!isNarrow && <ProductThumbnail url={product.photos[0]?.thumbnail_url} size={44} />}
       title={name}
       subtitle={
         <Row gap="sm" isWrapping>
