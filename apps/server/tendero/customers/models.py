@@ -36,9 +36,14 @@ class Customer(TenantModel):
             ),
             models.Index(
                 fields=["business", "push_token"],
-                include=["normalized_city"],
                 condition=models.Q(push_token__isnull=False),
                 name="customer_push_index",
+            ),
+            models.Index(
+                fields=["business", "normalized_city", "push_token"],
+                include=["city"],
+                condition=models.Q(push_token__isnull=False),
+                name="customer_city_push_index",
             ),
         )
         constraints = (

@@ -50,8 +50,13 @@ class Migration(migrations.Migration):
                     models.Index(
                         condition=models.Q(("push_token__isnull", False)),
                         fields=["business", "push_token"],
-                        include=("normalized_city",),
                         name="customer_push_index",
+                    ),
+                    models.Index(
+                        condition=models.Q(("push_token__isnull", False)),
+                        fields=["business", "normalized_city", "push_token"],
+                        include=("city",),
+                        name="customer_city_push_index",
                     ),
                 ],
                 "constraints": [
