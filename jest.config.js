@@ -32,6 +32,7 @@ const createProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  setupFiles: ['<rootDir>/apps/mobile/src/testing/mockNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/apps/mobile/src/testing/failOnConsoleOutput.ts'],
 });
 
