@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { ApiError } from './ApiError';
 import type { Page } from './types';
@@ -24,26 +24,25 @@ export interface DownloadRequest {
   headers: Record<string, string>;
 }
 
+/** A captive portal answers 200 with HTML or an empty body, which must fail instead of being cached as data. */
+const isApiResponse = ({ status, data }: AxiosResponse<unknown>): boolean => status === 204 || typeof data === 'object';
+
 export const createHttp = ({ baseUrl, token, onError }: HttpOptions) => {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
-  const instance = axios.create({
-    baseURL: baseUrl,
-    headers,
-    timeout: REQUEST_TIMEOUT_MS,
-    // A captive portal answers 200 with HTML, which must fail instead of being cached as data.
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
-  });
+  const instance = axios.create({ baseURL: baseUrl, headers, timeout: REQUEST_TIMEOUT_MS });
+
+  const throwApiError = (response: AxiosResponse | undefined): never => {
+    const error = new ApiError(response);
+    onError?.(error);
+    throw error;
+  };
 
   const sendRequest = async <Result>(config: AxiosRequestConfig): Promise<Result> => {
-    try {
-      return (await instance.request<Result>(config)).data;
-    } catch (error) {
+    const response = await instance.request<Result>(config).catch((error: unknown) => {
       if (!axios.isAxiosError(error)) throw error;
-      const apiError = new ApiError(error.response);
-      onError?.(apiError);
-      throw apiError;
-    }
+      return throwApiError(error.response);
+    });
+    return isApiResponse(response) ? response.data : throwApiError(response);
   };
 
   return {

@@ -36,7 +36,9 @@ export const connectLiveSocket = (options: LiveSocketOptions): (() => void) => {
 
   const closeSocket = (): void => {
     clearTimeout(timer);
-    socket.onopen = null;
+    const closedSocket = socket;
+    // Android ignores close() during the handshake, so the connection can still open afterwards.
+    socket.onopen = () => closedSocket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
