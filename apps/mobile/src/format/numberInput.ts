@@ -14,11 +14,17 @@ export type PriceParseResult =
   { hundredths: number; error?: undefined } | { hundredths?: undefined; error: PriceError };
 type PriceError = 'invalidPrice' | 'tooManyDecimals' | 'priceTooLarge';
 
+/** Only the ends are stripped: without the symbol in its middle, "3€50" would read as 350. */
+const removeAffix = (text: string, affix: string): string => {
+  if (text.startsWith(affix)) return text.slice(affix.length);
+  return text.endsWith(affix) ? text.slice(0, -affix.length) : text;
+};
+
 const removeCurrency = (text: string, currencySymbol: string): string => {
   // Symbols made of letters are also written with a dot, as in "S/." and "Bs.".
   const dottedSymbol = /^[A-Za-z/]+$/.test(currencySymbol) ? `${currencySymbol}.` : '';
-  const textWithoutAffixes = text.replace(dottedSymbol, '').trim().replace(CURRENCY_AFFIX_PATTERN, '');
-  return textWithoutAffixes.replace(currencySymbol, '').trim();
+  const textWithoutAffixes = removeAffix(text.trim(), dottedSymbol).replace(CURRENCY_AFFIX_PATTERN, '');
+  return removeAffix(textWithoutAffixes.trim(), currencySymbol).trim();
 };
 
 /** A single "." or "," before three digits could be a decimal mark, so it must be one of `trustedMarks`. */

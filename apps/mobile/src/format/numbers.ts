@@ -21,7 +21,7 @@ export const createNumberFormats = (locale: string, currency: string) => {
     hundredths % 100 === 0 ? formatUsualMoney(hundredths / 100) : formatMoneyWithDecimals(hundredths / 100);
 
   return {
-    groupMark: formatNumber(1_000_000).charAt(1),
+    groupMark: formatNumber(10_000).charAt(2),
     currencySymbol: formatMoneyWithDecimals(1).replace(/1\D00/, '').trim(),
     formatNumber,
     formatHundredths,
