@@ -1,7 +1,7 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { noop, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type Pages, waitForFetches } from './pagedRows';
+import type { Pages } from './pagedRows';
 
 interface VersionedRow {
   id: string;
@@ -18,19 +18,29 @@ export const patchQueries = <Data>(
   queryKey: QueryKey,
   patchData: (data: Data, queryKey: QueryKey) => Data,
 ): void => {
-  const applyPatch = () => {
-    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-      const { data, dataUpdatedAt, isInvalidated } = query.state;
-      const patchedData = data === undefined ? data : patchData(data as Data, query.queryKey);
-      if (patchedData === data) continue;
-      // One fresh row does not make the rest of the query fresh.
-      queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
-      if (isInvalidated) query.invalidate();
-    }
+  const patchQuery = (query: Query): void => {
+    const { data, dataUpdatedAt, isInvalidated } = queryClient.getQueryState<Data>(query.queryKey) ?? {};
+    const patchedData = data === undefined ? data : patchData(data, query.queryKey);
+    if (patchedData === data) return;
+    // One fresh row does not make the rest of the query fresh.
+    queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
+    if (isInvalidated) query.invalidate();
   };
-  applyPatch();
-  // A response in flight may predate the change and would overwrite the patch.
-  if (queryClient.isFetching({ queryKey }) > 0) void waitForFetches(queryClient, queryKey).then(applyPatch);
+
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    patchQuery(query);
+    // A response in flight may predate the change and would overwrite the patch.
+    query.promise?.then(() => patchQuery(query), noop);
+  }
+};
+
+/** Marks the queries under `queryKeys` stale and refetches those on screen. */
+export const refreshQueries = (queryClient: QueryClient, ...queryKeys: QueryKey[]): void => {
+  for (const queryKey of queryKeys) {
+    // Invalidation alone would reuse a first load in flight, which may predate the change.
+    void queryClient.cancelQueries({ queryKey, type: 'active' });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 };
 
 export const findRow = <Row extends VersionedRow>(data: Pages<Row>, id: string): Row | undefined =>

@@ -1,7 +1,7 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode, type Order, type OrderDetail, type Query, type Schemas } from '@tendero/api';
 
-import { findRow, isOlderVersion, patchQueries, replaceRow } from './cachePatches';
+import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
 import { customerKeys } from './customers';
 import { useIdempotentMutation } from './idempotency';
 import { createPagedOptions, type Pages, usePagedRows } from './pagedRows';
@@ -45,7 +45,7 @@ const insertOrder = (data: Pages<Order>, order: Order): Pages<Order> => {
 };
 
 /** Inserts, replaces or removes `order` in every cached list, according to that list's filter. */
-export const patchOrderLists = (queryClient: QueryClient, order: Order): void =>
+const patchOrderLists = (queryClient: QueryClient, order: Order): void =>
   patchQueries<Pages<Order>>(queryClient, orderKeys.lists, (data, [, , filter]) => {
     const cachedOrder = findRow(data, order.id);
     const belongsInList = matchesFilter(order, filter as OrderFilter);
@@ -53,21 +53,23 @@ export const patchOrderLists = (queryClient: QueryClient, order: Order): void =>
     return isOlderVersion(cachedOrder, order) ? replaceRow(data, order.id, belongsInList ? [order] : []) : data;
   });
 
-/** A row has no timeline, so an outdated detail is refetched instead of patched. */
 export const applyOrderChange = (queryClient: QueryClient, order: Order): void => {
-  const queryKey = orderKeys.detail(order.id);
-  const cachedDetail = queryClient.getQueryData<OrderDetail>(queryKey);
-  if (cachedDetail && isOlderVersion(order, cachedDetail)) return;
+  const detailKey = orderKeys.detail(order.id);
+  const cachedDetail = queryClient.getQueryData<OrderDetail>(detailKey);
+  const listRows = queryClient
+    .getQueriesData<Pages<Order>>({ queryKey: orderKeys.lists })
+    .map(([, data]) => data && findRow(data, order.id));
+  // A list that the order has left has no row to compare with, so every cached copy is checked.
+  if ([cachedDetail, ...listRows].some((cachedOrder) => cachedOrder && isOlderVersion(order, cachedOrder))) return;
+
   patchOrderLists(queryClient, order);
-  if (!cachedDetail || isOlderVersion(cachedDetail, order)) void queryClient.invalidateQueries({ queryKey });
+  // A row has no timeline, so an outdated detail is refetched instead of patched.
+  if (!cachedDetail || isOlderVersion(cachedDetail, order)) refreshQueries(queryClient, detailKey);
 };
 
 /** Refetches the counts and sums that the server derives from orders. */
-export const invalidateOrderTotals = (queryClient: QueryClient): void => {
-  for (const queryKey of [orderKeys.summary, customerKeys.all, reportKeys.sales]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-};
+export const invalidateOrderTotals = (queryClient: QueryClient): void =>
+  refreshQueries(queryClient, orderKeys.summary, customerKeys.all, reportKeys.sales);
 
 const storeWrittenOrder = (queryClient: QueryClient, order: OrderDetail): void => {
   queryClient.setQueryData<OrderDetail>(orderKeys.detail(order.id), (cachedOrder) =>
@@ -112,7 +114,7 @@ export const useChangeOrderStatus = (id: string) => {
       if (order.status === 'cancelled') invalidateCatalog(queryClient);
     },
     onError: (error) => {
-      if (hasErrorCode(error, 'order_conflict')) void queryClient.invalidateQueries({ queryKey: orderKeys.all });
+      if (hasErrorCode(error, 'order_conflict')) refreshQueries(queryClient, orderKeys.all);
     },
   });
 };

@@ -87,7 +87,7 @@ export const usePagedRows = <Row extends IdentifiedRow>(
 
   const loadNextPage = async () => {
     // Starting now would cancel a refetch in flight and leave the loaded pages stale.
-    await waitForFetches(queryClient, options.queryKey);
+    await Promise.allSettled([queryClient.getQueryCache().find({ queryKey: options.queryKey })?.promise]);
     await fetchNextPage({ cancelRefetch: false });
   };
 
@@ -101,7 +101,3 @@ export const usePagedRows = <Row extends IdentifiedRow>(
     ...(isOffline && !rows && offlineFilter && filterCachedRows(queryClient, offlineFilter)),
   };
 };
-
-/** Joins the requests in flight under `queryKey`; it starts none. */
-export const waitForFetches = (queryClient: QueryClient, queryKey: QueryKey): Promise<void> =>
-  queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });

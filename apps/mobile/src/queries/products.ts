@@ -1,7 +1,7 @@
 import { type QueryClient, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Product, Query, Schemas } from '@tendero/api';
 
-import { findRow, isOlderVersion, patchQueries, replaceRow } from './cachePatches';
+import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
 import { categoryKeys } from './categories';
 import { useIdempotentMutation } from './idempotency';
 import { createPagedOptions, getCachedRows, type Pages, usePagedRows } from './pagedRows';
@@ -45,16 +45,11 @@ export const applyProductChange = (queryClient: QueryClient, product: Product): 
 };
 
 /** Refetches the counts, alerts and valuations that the server derives from stock. */
-export const invalidateStockTotals = (queryClient: QueryClient): void => {
-  for (const queryKey of [productKeys.summary, productKeys.stockLists, reportKeys.inventory]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-};
+export const invalidateStockTotals = (queryClient: QueryClient): void =>
+  refreshQueries(queryClient, productKeys.summary, productKeys.stockLists, reportKeys.inventory);
 
 export const invalidateCatalog = (queryClient: QueryClient): void => {
-  for (const queryKey of [productKeys.lists, productKeys.details, categoryKeys.all]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  refreshQueries(queryClient, productKeys.lists, productKeys.details, categoryKeys.all);
   invalidateStockTotals(queryClient);
 };
 

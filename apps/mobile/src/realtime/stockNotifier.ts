@@ -1,5 +1,6 @@
 import type { Product, Schemas } from '@tendero/api';
 import { t } from 'i18next';
+import { AppState } from 'react-native';
 
 import type { DeviceAdapters } from '../device/adapters';
 
@@ -39,11 +40,16 @@ export const createStockNotifier = (notifications: DeviceAdapters['notifications
   let unlistedCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const showBatch = async (): Promise<void> => {
-    const content = buildContent([...batchedProducts.values()], batchedProducts.size + unlistedCount);
+  const clearBatch = (): void => {
+    clearTimeout(timer);
+    timer = undefined;
     batchedProducts.clear();
     unlistedCount = 0;
-    timer = undefined;
+  };
+
+  const showBatch = async (): Promise<void> => {
+    const content = buildContent([...batchedProducts.values()], batchedProducts.size + unlistedCount);
+    clearBatch();
     // The first alert is the moment at which the reason for the permission is plain.
     const status = await notifications.permission.getStatus();
     const finalStatus = status === 'undetermined' ? await notifications.permission.requestAccess() : status;
@@ -61,11 +67,13 @@ export const createStockNotifier = (notifications: DeviceAdapters['notifications
   return {
     handleStockChange: (product: Product): void => {
       if (product.alert_started_at === product.updated_at) addAlert(product);
+      // In the background, Android still delivers socket events but runs no timer.
+      if (AppState.currentState === 'background' && batchedProducts.size > 0) void showBatch();
     },
     handleRecentAlerts: ({ latest_products: products, product_count: productCount }: Schemas['RecentStockAlerts']) => {
       products.forEach(addAlert);
       if (batchedProducts.size > 0) unlistedCount = productCount - products.length;
     },
-    cancelBatch: (): void => clearTimeout(timer),
+    clearBatch,
   };
 };

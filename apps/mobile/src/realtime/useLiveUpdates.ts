@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { connectLiveSocket, type LiveEvent } from '@tendero/api';
 import { useEffect, useEffectEvent } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
@@ -9,6 +9,7 @@ import { useSession } from '../auth/SessionProvider';
 import { useAdapters } from '../device/adapters';
 import { useForegroundEffect } from '../hooks/useForegroundEffect';
 import { useIsOffline } from '../offline/connectivity';
+import { refreshQueries } from '../queries/cachePatches';
 import { useLatestOrdersPolling } from '../queries/newOrders';
 import { applyOrderChange, invalidateOrderTotals } from '../queries/orders';
 import { applyProductChange, invalidateCatalog, invalidateStockTotals } from '../queries/products';
@@ -16,6 +17,7 @@ import { applyProductChange, invalidateCatalog, invalidateStockTotals } from '..
 const REFETCH_DELAY_MS = 400;
 const REFETCH_OPTIONS = { maxWait: 10_000 };
 const HAPTIC_INTERVAL_MS = 1000;
+const ALL_QUERIES_KEY: QueryKey = [];
 
 /** Keeps the query cache current: events patch rows at once, and derived totals are refetched once per burst. */
 export const useLiveUpdates = (): void => {
@@ -55,8 +57,7 @@ export const useLiveUpdates = (): void => {
 
   const handleOpen = useEffectEvent(() => {
     void refreshMembership();
-    // Invalidation alone would reuse a first load in flight, which may predate the socket.
-    void queryClient.cancelQueries({ type: 'active' }).then(() => queryClient.invalidateQueries());
+    refreshQueries(queryClient, ALL_QUERIES_KEY);
   });
 
   useEffect(() => {

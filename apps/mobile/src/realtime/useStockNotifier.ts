@@ -27,15 +27,16 @@ export const useStockNotifier = () => {
       }),
     [notifications, queryClient],
   );
-  useEffect(() => notifier.cancelBatch, [notifier]);
+  useEffect(() => notifier.clearBatch, [notifier]);
 
   // The observer keeps the history from being garbage-collected.
   useQuery({ queryKey: SHOWN_ALERTS_KEY, queryFn: skipToken, notifyOnChangeProps: [] });
   useQuery({
     queryKey: LAST_CHECK_KEY,
-    queryFn: async (): Promise<string> => {
+    queryFn: async ({ signal }): Promise<string> => {
       const alerts = await api.stock.getRecentAlerts({ since: queryClient.getQueryData(LAST_CHECK_KEY) });
-      notifier.handleRecentAlerts(alerts);
+      // The member may have signed out while the request was in flight.
+      if (!signal.aborted) notifier.handleRecentAlerts(alerts);
       return alerts.checked_at;
     },
     enabled: isEnabled,
