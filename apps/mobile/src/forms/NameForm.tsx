@@ -7,6 +7,7 @@ import { createNameSchema } from './schemas';
 import { useForm } from './useForm';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { WriteButton } from '../components/WriteButton';
+import { useIsOffline } from '../offline/connectivity';
 
 interface NameFormProps {
   label: string;
@@ -17,6 +18,7 @@ interface NameFormProps {
 /** A one-field form for a sheet. */
 export const NameForm = ({ label, initialName = '', onSave }: NameFormProps) => {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const form = useForm({
     initialValues: { name: initialName },
     schema: object({ name: createNameSchema() }),
@@ -25,7 +27,13 @@ export const NameForm = ({ label, initialName = '', onSave }: NameFormProps) => 
 
   return (
     <FormikProvider value={form}>
-      <FormTextField name="name" label={label} autoFocus enterKeyHint="done" onSubmitEditing={form.submitForm} />
+      <FormTextField
+        name="name"
+        label={label}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={isOffline ? undefined : form.submitForm}
+      />
       <ErrorNotice error={form.submitError} />
       <WriteButton label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </FormikProvider>

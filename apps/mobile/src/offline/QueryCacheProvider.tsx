@@ -1,12 +1,11 @@
-import { type Query, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { isOutageError } from '@tendero/api';
 import { type PropsWithChildren, useEffect, useMemo, useRef } from 'react';
 
+import { CACHE_MAX_AGE_MS, createPersistOptions } from './persistedCache';
 import { useSession } from '../auth/SessionProvider';
 import { useAdapters } from '../device/adapters';
-import { APP_VERSION } from '../version';
-import { CACHE_MAX_AGE_MS, createCachePersister } from './persistedCache';
 
 const STALE_TIME_MS = 10_000;
 const MAX_OUTAGE_RETRY_COUNT = 2;
@@ -26,13 +25,7 @@ const createMemberCache = (memberId: string | undefined) => ({
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   }),
-  persistOptions: {
-    persister: createCachePersister(),
-    maxAge: CACHE_MAX_AGE_MS,
-    buster: `${APP_VERSION}:${memberId}`,
-    // By default a query whose last refetch failed is left out, although it still has data.
-    dehydrateOptions: { shouldDehydrateQuery: (query: Query) => query.state.data !== undefined },
-  },
+  persistOptions: createPersistOptions(memberId),
 });
 
 /** Gives each membership its own cache, and erases it when the membership ends. */

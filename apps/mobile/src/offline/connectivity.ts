@@ -1,5 +1,5 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { focusManager, noop, onlineManager } from '@tanstack/react-query';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useApi } from '../auth/SessionProvider';
@@ -18,6 +18,7 @@ export const useConnectivityMonitor = (): void => {
   const { network } = useAdapters();
   const isOffline = useIsOffline();
   const [hasNetwork, setHasNetwork] = useState(true);
+  const lastProbeTime = useRef(0);
 
   useEffect(() => network.subscribeToConnection(setHasNetwork), [network]);
 
@@ -25,12 +26,12 @@ export const useConnectivityMonitor = (): void => {
     if (!hasNetwork) onlineManager.setOnline(false);
     if (!hasNetwork || !isOffline) return;
 
-    const probeServer = () =>
-      api.getHealth().then(
-        () => onlineManager.setOnline(true),
-        () => undefined,
-      );
-    void probeServer();
+    const probeServer = (): void => {
+      lastProbeTime.current = Date.now();
+      api.getHealth().then(() => onlineManager.setOnline(true), noop);
+    };
+    // Without this limit, one failing route on a healthy server would loop: offline, probe, online, refetch.
+    if (Date.now() - lastProbeTime.current >= PROBE_INTERVAL_MS) probeServer();
     const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [api, hasNetwork, isOffline]);
