@@ -34,7 +34,7 @@ export const useSession = (): SessionContextValue => useRequiredContext(SessionC
 
 export const useApi = (): Api => useSession().api;
 
-const ignoreError = (): void => undefined;
+const ignoreError = (): undefined => undefined;
 
 const createSessionActions = (
   apiUrl: string,
@@ -45,10 +45,20 @@ const createSessionActions = (
   const updateOwnSession = (update: (session: Session) => Session | null) =>
     setSession((session) => (session && session.token === token ? update(session) : session));
 
-  const setMembership = (member: Membership | null) =>
-    updateOwnSession((session) => replaceEqualDeep(session, { ...session, member }));
+  // Only the latest refresh or change counts, so a slow response cannot restore a permission lost since.
+  let latestUpdateId = 0;
 
-  const refreshMembership = () => api.auth.getProfile().then(({ member }) => setMembership(member), ignoreError);
+  const setMembership = (member: Membership | null): void => {
+    latestUpdateId += 1;
+    updateOwnSession((session) => replaceEqualDeep(session, { ...session, member }));
+  };
+
+  const refreshMembership = async (): Promise<void> => {
+    latestUpdateId += 1;
+    const updateId = latestUpdateId;
+    const profile = await api.auth.getProfile().catch(ignoreError);
+    if (profile && updateId === latestUpdateId) setMembership(profile.member);
+  };
 
   const handleApiError = (error: ApiError): void => {
     if (token === undefined) return;
@@ -86,7 +96,8 @@ export const SessionProvider = ({ apiUrl, initialSession, children }: PropsWithC
   const token = session?.token;
 
   useEffect(() => {
-    void writeStoredSession(secureStorage, session);
+    // If the keystore refuses the write, the session lasts until the app closes.
+    writeStoredSession(secureStorage, session).catch(ignoreError);
   }, [secureStorage, session]);
 
   const actions = useMemo(() => createSessionActions(apiUrl, token, setSession), [apiUrl, token]);

@@ -11,7 +11,8 @@ const SESSION_KEY = 'session';
 
 export const readStoredSession = async (secureStorage: SecureStorage): Promise<Session | null> => {
   try {
-    return JSON.parse((await secureStorage.getItem(SESSION_KEY)) ?? 'null');
+    const session: Session | null = JSON.parse((await secureStorage.getItem(SESSION_KEY)) ?? 'null');
+    return session?.token ? session : null;
   } catch {
     // Android cannot decrypt a value after its keystore is reset; the user signs in again.
     return null;
