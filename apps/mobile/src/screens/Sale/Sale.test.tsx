@@ -1,0 +1,125 @@
+import type { Product } from '@tendero/api';
+import { screen } from '@testing-library/react-native';
+
+import { buildCustomer, buildOrderDetail, buildPage, buildProduct } from '../../testing/builders';
+import { buildFieldErrorResponse, dropConnection } from '../../testing/cannedServer';
+import { advanceTime, chooseOption, enterText, getButton, getHeading, pressButton } from '../../testing/interactions';
+import { launchApp, type TestApp } from '../../testing/testApp';
+
+const coffee = buildProduct({ id: 'coffee', name: 'Coffee', sale_price: '19.99', barcode: '111' });
+const milk = buildProduct({ id: 'milk', name: 'Milk', barcode: '222' });
+const rice = buildProduct({ id: 'rice', name: 'Rice', barcode: '333' });
+const recordedSale = buildOrderDetail({ number: 8, channel: 'counter', status: 'delivered', customer_name: null });
+
+const openSale = async () => {
+  const app = await launchApp({
+    'GET /products': buildPage([coffee]),
+    'GET /customers/names': buildPage([buildCustomer()]),
+    'POST /orders': recordedSale,
+  });
+  await pressButton('New sale');
+  return app;
+};
+
+const scanBarcode = async ({ server }: TestApp, barcode: string, matches: Product[]) => {
+  server.setResponses({ 'GET /products': buildPage(matches) });
+  await enterText('Viewfinder', barcode);
+};
+
+describe('New sale', () => {
+  it('cannot be confirmed while empty', async () => {
+    await openSale();
+    expect(getButton('Confirm sale')).toBeDisabled();
+  });
+
+  it('totals a typed quantity', async () => {
+    await openSale();
+    await pressButton('Add one Coffee');
+    await enterText('Quantity of Coffee', '3');
+    expect(screen.getByText('$59.97')).toBeOnTheScreen();
+  });
+
+  it('lists a confirmed sale without a customer as Walk-in', async () => {
+    await openSale();
+    await pressButton('Add one Coffee');
+    await pressButton('Confirm sale');
+    expect(getButton(/#8 /)).toHaveTextContent(/Walk-in.*Delivered/);
+  });
+
+  it('needs a customer for delivery', async () => {
+    const { server } = await openSale();
+    await pressButton('Add one Coffee');
+    await chooseOption('For delivery');
+    await pressButton('Choose customer');
+    await pressButton(/María Pérez/);
+    await pressButton('Confirm sale');
+    expect(server.getBodies('POST /orders')).toMatchObject([{ status: 'pending', customer_id: 'customer-1' }]);
+  });
+
+  it('keeps the cart when the server refuses the sale', async () => {
+    const { server } = await openSale();
+    server.setResponses({ 'POST /orders': buildFieldErrorResponse('items', 'product_unavailable') });
+    await pressButton('Add one Coffee');
+    await pressButton('Confirm sale');
+    expect(screen.getByText(/no longer active/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Quantity of Coffee')).toHaveDisplayValue('1');
+  });
+
+  it('reuses its idempotency key after a lost response', async () => {
+    const { server } = await openSale();
+    server.setResponses({ 'POST /orders': dropConnection });
+    await pressButton('Add one Coffee');
+    await pressButton('Confirm sale');
+    await pressButton('Confirm sale');
+    const [firstKey, ...retryKeys] = server.getIdempotencyKeys('POST /orders');
+    expect(retryKeys).toEqual([firstKey]);
+  });
+
+  it('starts empty after a discarded sale', async () => {
+    await openSale();
+    await pressButton('Add one Coffee');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await pressButton('New sale');
+    expect(getButton('Confirm sale')).toBeDisabled();
+  });
+});
+
+describe('scanning into a sale', () => {
+  it('records three products in four taps from Orders', async () => {
+    const app = await openSale();
+    await pressButton('Scan barcode');
+    for (const product of [coffee, milk, rice]) await scanBarcode(app, product.barcode, [product]);
+    await pressButton('Done');
+    await pressButton('Confirm sale');
+    const items = ['coffee', 'milk', 'rice'].map((id) => ({ product_id: id, qty: 1 }));
+    expect(app.server.getBodies('POST /orders')).toEqual([{ status: 'delivered', items }]);
+  });
+
+  it('counts a barcode again only after it left the view', async () => {
+    const app = await openSale();
+    await pressButton('Scan barcode');
+    await scanBarcode(app, '111', [coffee]);
+    await scanBarcode(app, '111', [coffee]);
+    expect(screen.getByText('1 × $19.99')).toBeOnTheScreen();
+    await advanceTime(2000);
+    await scanBarcode(app, '111', [coffee]);
+    expect(screen.getByText('2 × $19.99')).toBeOnTheScreen();
+  });
+
+  it('offers a choice when products share the barcode', async () => {
+    const app = await openSale();
+    await pressButton('Scan barcode');
+    await scanBarcode(app, '111', [coffee, milk]);
+    expect(getHeading('Which product?')).toBeOnTheScreen();
+    await pressButton(/Milk/);
+    expect(screen.getByText('1 × $3.50')).toBeOnTheScreen();
+  });
+
+  it('explains why an inactive product is not added', async () => {
+    const app = await openSale();
+    await pressButton('Scan barcode');
+    await scanBarcode(app, '111', [{ ...coffee, active: false }]);
+    expect(screen.getByText(/This product is inactive/)).toBeOnTheScreen();
+  });
+});
