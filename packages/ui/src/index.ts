@@ -32,7 +32,7 @@ export { SectionHeader } from './layout/SectionHeader';
 export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { useConfirmation } from './overlays/ConfirmationProvider';
 export { OptionList } from './overlays/OptionList';
-export { Sheet } from './overlays/Sheet';
+export { Sheet, SheetProvider } from './overlays/Sheet';
 export { useSnackbar } from './overlays/SnackbarProvider';
 export { useActionMenu } from './overlays/useActionMenu';
 export { type Tone, tones } from './theme/colors';

@@ -583,6 +583,7 @@ export const en = {
     decimalPoint: 'The file writes decimals with a point',
     decimalComma: 'The file writes decimals with a comma',
     columns: 'Columns',
+    chooseColumns: "We don't recognize this file's headers. Choose the columns with the name and the selling price.",
     columnQuestion: 'Which column has it?',
     noColumn: 'Not imported',
     emptyColumn: 'Empty',

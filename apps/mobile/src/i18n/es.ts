@@ -585,6 +585,8 @@ export const es: typeof en = {
     decimalPoint: 'El archivo escribe los decimales con punto',
     decimalComma: 'El archivo escribe los decimales con coma',
     columns: 'Columnas',
+    chooseColumns:
+      'No reconocemos los encabezados de este archivo. Elige las columnas del nombre y del precio de venta.',
     columnQuestion: '¿En qué columna está?',
     noColumn: 'No se importa',
     emptyColumn: 'Vacía',

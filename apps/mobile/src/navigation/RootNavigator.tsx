@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import type { Membership } from '@tendero/api';
-import { useColors } from '@tendero/ui';
+import { SheetProvider, useColors } from '@tendero/ui';
 import { type PropsWithChildren, useMemo } from 'react';
 
 import { MemberStack } from './MemberStack';
@@ -39,9 +38,9 @@ const MemberNavigator = ({ member }: { member: Membership }) => {
       <FormatsProvider>
         <CartProvider>
           <ThemedNavigationContainer>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <MemberStack />
-            </BottomSheetModalProvider>
+            </SheetProvider>
             {!isRestoringCache && <DataSynchronization />}
           </ThemedNavigationContainer>
         </CartProvider>

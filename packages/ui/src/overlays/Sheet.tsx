@@ -3,14 +3,27 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InputContext } from '../fields/InputContext';
+import { Fill } from '../layout/Row';
 import { radius, spacing } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
 
@@ -23,12 +36,23 @@ const SheetBackground = ({ style }: BottomSheetBackgroundProps) => (
 
 const SheetHandle = () => <View style={[styles.handle, { backgroundColor: useColors().outline }]} />;
 
-/** VoiceOver ignores the siblings of a modal view, which here are the screens under the sheet. */
-const SheetContainer = ({ children }: PropsWithChildren) => (
-  <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-    {children}
-  </View>
-);
+const SheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {
+  throw new Error('Sheet requires a SheetProvider ancestor');
+});
+
+/** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
+export const SheetProvider = ({ children }: PropsWithChildren) => {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SheetCountContext value={setSheetCount}>
+      <BottomSheetModalProvider>
+        <Fill collapsable={false} aria-hidden={sheetCount > 0}>
+          {children}
+        </Fill>
+      </BottomSheetModalProvider>
+    </SheetCountContext>
+  );
+};
 
 interface SheetProps {
   label: string;
@@ -40,6 +64,12 @@ interface SheetProps {
 export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildren<SheetProps>) => {
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const setSheetCount = use(SheetCountContext);
+
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -79,7 +109,6 @@ export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildre
       accessibilityLabel={null}
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
-      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -100,7 +129,6 @@ export const Sheet = ({ label, closeLabel, onClose, children }: PropsWithChildre
 };
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
   handle: { alignSelf: 'center', width: 36, height: 4, marginVertical: 10, borderRadius: radius.pill },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

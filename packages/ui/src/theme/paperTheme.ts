@@ -1,15 +1,16 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot map MD3LightTheme or MD3DarkTheme, so importing either would bundle the whole library.
+import { configureFonts, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import { fontFamilies } from './typography';
 
-type Theme = MD3Theme & { colors: Colors };
+type Theme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> & { colors: Colors };
 
 const fonts = configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 } });
 
 /** Lists every Paper colour instead of spreading the defaults, so none of Paper's purple can show. */
-const createTheme = (baseTheme: MD3Theme, colors: Colors): Theme => ({
-  ...baseTheme,
+const createTheme = (isDark: boolean, colors: Colors): Theme => ({
+  dark: isDark,
   fonts,
   colors: {
     ...colors,
@@ -39,7 +40,7 @@ const createTheme = (baseTheme: MD3Theme, colors: Colors): Theme => ({
   },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(false, lightColors);
+export const darkTheme = createTheme(true, darkColors);
 
 export const useColors = (): Colors => useTheme<Theme>().colors;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Product } from '@tendero/api';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAdapters } from '../../device/adapters';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -28,6 +28,7 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
   const [sheet, setSheet] = useState<ScannerSheet>();
   const [lastAddedProduct, setLastAddedProduct] = useState<Product>();
   const lastSeenTimes = useRef(new Map<string, number>());
+  const unknownBarcode = useRef<string>(null);
 
   const addToSale = (product: Product): void => {
     if (!product.active) return setSheet({ type: 'inactiveProduct', product });
@@ -48,6 +49,7 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
     const activeMatches = matches.filter((match) => match.active);
     const products = purpose === 'addToSale' && activeMatches.length > 0 ? activeMatches : matches;
     const [firstProduct] = products;
+    unknownBarcode.current = firstProduct ? null : barcode;
     if (!firstProduct) setSheet({ type: 'unknownBarcode', barcode });
     else if (products.length > 1) setSheet({ type: 'productChoice', products });
     else handleProduct(firstProduct);
@@ -64,6 +66,16 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
     lastSeenTimes.current.set(barcode, Date.now());
     if (!isRepeat && !sheet) void handleBarcode(barcode);
   };
+
+  // The scanner regains focus after the form of an unknown barcode, whose product belongs in the sale.
+  const addCreatedProduct = useEffectEvent(async () => {
+    const barcode = unknownBarcode.current;
+    unknownBarcode.current = null;
+    if (purpose !== 'addToSale' || barcode === null) return;
+    lastSeenTimes.current.set(barcode, Date.now());
+    await findProducts(barcode).then(([product]) => product && addToSale(product), showError);
+  });
+  useEffect(() => navigation.addListener('focus', () => void addCreatedProduct()), [navigation]);
 
   return { sheet, setSheet, lastAddedProduct, handleCameraScan, handleBarcode, handleProduct };
 };

@@ -20,6 +20,7 @@ export interface Cart {
 export type CartAction =
   | { type: 'step'; product: Product; step: number }
   | { type: 'setQuantity'; product: Product; quantity: number }
+  | { type: 'updateProduct'; product: Product }
   | { type: 'setCustomer'; customer: Cart['customer'] }
   | { type: 'setReviewing'; isReviewing: boolean }
   | { type: 'clear' };
@@ -53,6 +54,10 @@ export const reduceCart = (cart: Cart, action: CartAction): Cart => {
     }
     case 'setQuantity':
       return setQuantity(cart, action.product, action.quantity);
+    case 'updateProduct': {
+      const quantity = findQuantity(cart, action.product.id);
+      return quantity === undefined ? cart : setQuantity(cart, action.product, quantity);
+    }
     case 'setCustomer':
       return { ...cart, customer: action.customer };
     case 'setReviewing':

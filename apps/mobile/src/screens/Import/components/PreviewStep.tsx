@@ -28,6 +28,7 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
   const { counts, number_question: numberQuestion } = preview;
   const appliedCount = counts.new + counts.changed;
   const rowCount = appliedCount + counts.unchanged + counts.skipped + counts.error;
+  const needsNameColumn = preview.mapping.name === null && preview.mapping.id === null;
   const newCategoryCount = preview.new_category_names.length;
   const confirmLabel = appliedCount > 0 ? t('import.confirm', { count: appliedCount }) : t('import.nothingToImport');
 
@@ -80,7 +81,8 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
         {preview.mapping.stock !== null && (
           <Notice tone="primary" icon="information-outline" message={t('import.stockNote')} />
         )}
-        {!numberQuestion && <ProblemSummary preview={preview} />}
+        {needsNameColumn && <Notice tone="warning" icon="help-circle-outline" message={t('import.chooseColumns')} />}
+        {!numberQuestion && !needsNameColumn && <ProblemSummary preview={preview} />}
         <ColumnMapping preview={preview} onChange={(mapping) => changeOptions({ mapping })} />
         <SampleRows rows={preview.sample_rows} />
       </ScrollingContent>

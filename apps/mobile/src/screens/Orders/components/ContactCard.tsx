@@ -36,7 +36,7 @@ const CustomerLine = ({ order, customer }: { order: OrderDetail; customer: Schem
   const navigation = useNavigation();
   const { business } = useMembership();
   const { formatMoney } = useFormats();
-  const { openWhatsApp } = useContactActions();
+  const { openWhatsApp, startCall } = useContactActions();
   const canOpenCustomer = useHasPermission('customers');
   const message = t(`order.whatsAppMessage.${order.status}`, {
     name: customer.full_name.split(' ')[0],
@@ -58,6 +58,14 @@ const CustomerLine = ({ order, customer }: { order: OrderDetail; customer: Schem
         </Row>
         <SecondaryText>{customer.formatted_phone || customer.email || t('customers.noPhone')}</SecondaryText>
       </Touchable>
+      <IconButton
+        icon="phone-outline"
+        label={t('contact.call')}
+        color="primary"
+        background="primaryContainer"
+        isDisabled={!customer.phone}
+        onPress={() => startCall(customer.phone)}
+      />
       <IconButton
         icon="whatsapp"
         label="WhatsApp"

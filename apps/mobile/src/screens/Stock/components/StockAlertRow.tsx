@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { StockAlert } from '@tendero/api';
 import { Badge, ListRow, radius, Row, SecondaryText } from '@tendero/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHasPermission } from '../../../auth/membership';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { STOCK_STATE_TONES } from '../../../components/StockLabel';
 import { WriteButton } from '../../../components/WriteButton';
@@ -19,6 +21,8 @@ interface StockAlertRowProps {
 
 export const StockAlertRow = ({ alert, hasDivider, onAdjustPress }: StockAlertRowProps) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useHasPermission('catalog');
   const { formatNumber } = useFormats();
   const { stock, days_left: daysLeft, daily_sales: dailySales } = alert;
   const rate = formatNumber(Math.max(dailySales, MIN_SHOWN_DAILY_SALES));
@@ -28,6 +32,7 @@ export const StockAlertRow = ({ alert, hasDivider, onAdjustPress }: StockAlertRo
   return (
     <ListRow
       hasDivider={hasDivider}
+      onPress={canEdit ? () => navigation.navigate('ProductForm', { productId: alert.id }) : undefined}
       leading={<ProductThumbnail url={alert.photos[0]?.thumbnail_url} />}
       title={alert.name}
       subtitle={
