@@ -1,5 +1,6 @@
-import { Avatar, Fill, type IconName, Row, SecondaryText, Text } from '@tendero/ui';
+import { Avatar, Fill, type IconName, Row, SecondaryText, spacing, Text } from '@tendero/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface AvatarHeadingProps {
   name: string;
@@ -15,6 +16,10 @@ export const AvatarHeading = ({ name, subtitle, icon, action }: AvatarHeadingPro
       <Text variant="title">{name}</Text>
       <SecondaryText>{subtitle}</SecondaryText>
     </Fill>
-    {action}
+    {action && <View style={styles.action}>{action}</View>}
   </Row>
 );
+
+const styles = StyleSheet.create({
+  action: { marginHorizontal: -spacing.md },
+});

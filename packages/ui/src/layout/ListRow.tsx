@@ -7,7 +7,7 @@ import { ROW_MIN_HEIGHT, spacing } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
 
 /** A trailing amount that leaves the texts less than this moves below them. */
-const MIN_TEXT_WIDTH = 116;
+const MIN_TEXT_WIDTH = 110;
 
 interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked'> {
   title: ReactNode;
@@ -38,7 +38,7 @@ export const ListRow = (props: ListRowProps) => {
           ) : (
             title
           )}
-          {typeof subtitle === 'string' ? <SecondaryText numberOfLines={3}>{subtitle}</SecondaryText> : subtitle}
+          {typeof subtitle === 'string' ? <SecondaryText>{subtitle}</SecondaryText> : subtitle}
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>

@@ -7,7 +7,7 @@ import { radius, spacing } from '../theme/dimensions';
 
 const VISIBLE_DURATION_MS = 4000;
 /** Clears the tab bar with a floating button, and a footer with totals. */
-const BOTTOM_OFFSET = 132;
+const BOTTOM_OFFSET = 172;
 
 const SnackbarContext = createContext<(message: string) => void>(() => {
   throw new Error('useSnackbar requires a UiProvider ancestor');

@@ -16,13 +16,14 @@ export const CustomerRow = memo(function CustomerRow({ customer, hasDivider }: C
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openWhatsApp } = useContactActions();
+  const unbreakablePhone = customer.formatted_phone.replaceAll(' ', '\u00a0');
   return (
     <ListRow
       hasDivider={hasDivider}
       onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
       leading={<Avatar name={customer.full_name} />}
       title={customer.full_name}
-      subtitle={joinDetails(customer.city, customer.formatted_phone || t('customers.noPhone'))}
+      subtitle={joinDetails(customer.city, unbreakablePhone || t('customers.noPhone'))}
       action={
         <IconButton
           icon="whatsapp"

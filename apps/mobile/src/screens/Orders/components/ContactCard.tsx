@@ -46,7 +46,7 @@ const CustomerLine = ({ order, customer }: { order: OrderDetail; customer: Schem
   });
 
   return (
-    <Row>
+    <Row gap="sm">
       <Touchable
         disabled={!canOpenCustomer}
         onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id }, { pop: true })}

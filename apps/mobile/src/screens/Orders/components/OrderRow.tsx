@@ -1,5 +1,5 @@
 import type { Order } from '@tendero/api';
-import { Avatar, Badge, ListRow, Row, Text } from '@tendero/ui';
+import { Avatar, Badge, ListRow, Row, Text, useIsNarrowScreen } from '@tendero/ui';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,8 @@ export const OrderRow = memo(function OrderRow({ order, hasDivider, isNew, isInC
   const { tone, icon } = ORDER_STATUS_STYLES[order.status];
   const number = `#${order.number}`;
   const customerName = order.customer_name ?? t('sale.walkIn');
-  const details = joinDetails(number, t('order.itemCount', { count: order.item_count }), formatTime(order.created_at));
+  const itemCount = !useIsNarrowScreen() && t('order.itemCount', { count: order.item_count });
+  const details = joinDetails(number, itemCount, formatTime(order.created_at));
 
   return (
     <ListRow

@@ -13,6 +13,7 @@ import { useRecordSale } from '../../../queries/orders';
 import { getOrderedLines } from '../cart';
 import { useCart } from '../CartProvider';
 import { CartTotal } from './CartTotal';
+import { type DeliveryDetails, DeliveryDetailsField } from './DeliveryDetailsField';
 
 export const SaleFooter = () => {
   const { t } = useTranslation();
@@ -22,11 +23,14 @@ export const SaleFooter = () => {
   const { cart } = useCart();
   const recordSale = useRecordSale();
   const [status, setStatus] = useState<Schemas['SaleStatus']>('delivered');
+  const [deliveryDetails, setDeliveryDetails] = useState<DeliveryDetails>({ delivery_address: '', notes: '' });
+  const isForDelivery = status === 'pending';
   const items = getOrderedLines(cart).map((line) => ({ product_id: line.product.id, qty: line.quantity }));
   useDiscardConfirmation({ hasChanges: items.length > 0, isFinished: recordSale.isSuccess });
 
   const handleConfirmPress = async () => {
-    const order = await recordSale.mutateAsync({ items, status, customer_id: cart.customer?.id }).catch(() => null);
+    const sale = { items, status, customer_id: cart.customer?.id, ...(isForDelivery && deliveryDetails) };
+    const order = await recordSale.mutateAsync(sale).catch(() => null);
     if (order) showSuccess(t('sale.recorded', { number: order.number, total: formatMoney(order.total) }));
   };
 
@@ -40,9 +44,12 @@ export const SaleFooter = () => {
           { value: 'pending', label: t('sale.forDelivery') },
         ]}
       />
+      {isForDelivery && cart.customer && (
+        <DeliveryDetailsField details={deliveryDetails} onChange={setDeliveryDetails} />
+      )}
       <CartTotal />
       <ErrorNotice error={recordSale.error} />
-      {status === 'pending' && !cart.customer ? (
+      {isForDelivery && !cart.customer ? (
         <WriteButton
           icon="account-outline"
           label={t('sale.chooseCustomer')}
