@@ -42,7 +42,8 @@ describe('date formats', () => {
     ['2026-03-31T00:00:00-05:00', 'Today'],
     ['2026-03-30T23:59:00-05:00', 'Yesterday'],
     ['2026-03-29T12:00:00-05:00', 'Sun, Mar 29'],
-    ['2025-12-31T12:00:00-05:00', 'Wed, Dec 31, 2025'],
+    ['2025-12-31T12:00:00-05:00', 'Wed, Dec 31'],
+    ['2025-06-30T12:00:00-05:00', 'Mon, Jun 30, 2025'],
   ])('heads %s with %s', (timestamp, expected) => {
     expect(english.formatDayHeading(timestamp)).toBe(expected);
   });
@@ -54,9 +55,16 @@ describe('date formats', () => {
   it.each([
     ['2026-03-05', '2026-03-05', 'Mar 5'],
     ['2026-02-01', '2026-03-05', 'Feb 1 – Mar 5'],
-    ['2025-12-01', '2026-01-05', 'Dec 1, 2025 – Jan 5, 2026'],
+    ['2025-12-01', '2025-12-09', 'Dec 1–9'],
+    ['2025-06-01', '2025-06-09', 'Jun 1–9, 2025'],
+    ['2025-06-01', '2025-12-09', 'Jun 1 – Dec 9, 2025'],
+    ['2025-01-01', '2026-01-05', 'Jan 1, 2025 – Jan 5, 2026'],
   ])('writes the range %s to %s as %s', (firstDay, lastDay, expected) => {
     expect(english.formatDateSelection({ date_from: firstDay, date_to: lastDay })).toBe(expected);
+  });
+
+  it('writes a range inside one month with the days first in Spanish', () => {
+    expect(spanish.formatDateSelection({ date_from: '2025-12-01', date_to: '2025-12-09' })).toBe('1–9 dic');
   });
 });
 

@@ -9,7 +9,10 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { getFixedT } from 'i18next';
 
-import { convertToBusinessTime, type DateSelection, getCurrentDay, shiftDay } from './days';
+import { convertToBusinessTime, type DateRange, type DateSelection, getCurrentDay, shiftDay } from './days';
+
+/** A date this recent needs no year, even in January. */
+const RECENT_DAY_COUNT = 180;
 
 const DATE_STYLES = {
   en: { locale: enUS, day: 'MMM d', dayWithYear: 'MMM d, yyyy', time: 'h:mm a' },
@@ -24,8 +27,21 @@ export const createDateFormats = (language: Language, utcOffsetMinutes: number) 
   const formatDayPart = (timestamp: string, pattern: string): string =>
     format(parseISO(timestamp.slice(0, 10)), pattern, { locale });
 
-  const formatDate = (timestamp: string): string =>
-    formatDayPart(timestamp, timestamp.slice(0, 4) === getToday().slice(0, 4) ? patterns.day : patterns.dayWithYear);
+  const getDayPattern = (timestamp: string): string => {
+    const isRecent = timestamp >= shiftDay(getToday(), -RECENT_DAY_COUNT);
+    return isRecent || timestamp.startsWith(getToday().slice(0, 4)) ? patterns.day : patterns.dayWithYear;
+  };
+
+  const formatDate = (timestamp: string): string => formatDayPart(timestamp, getDayPattern(timestamp));
+
+  const formatDateRange = ({ date_from: firstDay, date_to: lastDay }: DateRange): string => {
+    if (firstDay === lastDay) return formatDate(firstDay);
+    const pattern = getDayPattern(firstDay);
+    const isOneMonth = lastDay.startsWith(firstDay.slice(0, 7));
+    if (isOneMonth) return formatDayPart(lastDay, pattern.replace('d', `${formatDayPart(firstDay, 'd')}–d`));
+    const isOneYear = lastDay.startsWith(firstDay.slice(0, 4));
+    return `${formatDayPart(firstDay, isOneYear ? patterns.day : pattern)} – ${formatDayPart(lastDay, pattern)}`;
+  };
 
   // The fixed date has no daylight saving change, which would shift a clock time that the phone's zone skips.
   const formatTime = (timestamp: string): string =>
@@ -56,14 +72,7 @@ export const createDateFormats = (language: Language, utcOffsetMinutes: number) 
     formatMonth: (timestamp: string): string => formatDayPart(timestamp, 'MMM yyyy'),
     formatDayHeading: (timestamp: string): string => getRelativeDayName(timestamp) ?? formatWeekdayDate(timestamp),
     formatEpochTime: (epochMs: number): string => formatShortDateTime(convertToBusinessTime(epochMs, utcOffsetMinutes)),
-    formatDateSelection: (selection: DateSelection): string => {
-      if (typeof selection === 'string') return t(`dates.${selection}`);
-      const { date_from: firstDay, date_to: lastDay } = selection;
-      if (firstDay === lastDay) return formatDate(firstDay);
-      if (firstDay.slice(0, 4) === lastDay.slice(0, 4)) {
-        return `${formatDayPart(firstDay, patterns.day)} – ${formatDate(lastDay)}`;
-      }
-      return `${formatDayPart(firstDay, patterns.dayWithYear)} – ${formatDayPart(lastDay, patterns.dayWithYear)}`;
-    },
+    formatDateSelection: (selection: DateSelection): string =>
+      typeof selection === 'string' ? t(`dates.${selection}`) : formatDateRange(selection),
   };
 };

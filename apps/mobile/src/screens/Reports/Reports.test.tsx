@@ -48,7 +48,7 @@ describe('sales', () => {
 
   it('show the total, the counts and the change against the previous period', async () => {
     await openReports({ 'GET /reports/sales': report });
-    for (const text of ['$150.00', '11', '22', '33', '−25% vs Feb 1 – Feb 28'])
+    for (const text of ['$150.00', '11', '22', '33', '−25% vs Feb 1–28'])
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
