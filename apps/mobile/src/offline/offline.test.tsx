@@ -8,6 +8,8 @@ import {
   buildOrderDetail,
   buildPage,
   buildProduct,
+  buildStaff,
+  NOW,
 } from '../testing/builders';
 import { buildErrorResponse, type CannedResponses, dropConnection, withholdResponse } from '../testing/cannedServer';
 import {
@@ -22,7 +24,7 @@ import {
   pressReturnKey,
   pullToRefresh,
 } from '../testing/interactions';
-import { launchApp } from '../testing/testApp';
+import { launchApp, type TestApp } from '../testing/testApp';
 
 const coffee = buildProduct({ id: 'coffee', name: 'Café', category_id: 'category-1', barcode: '0036000291452' });
 const rice = buildProduct({ id: 'rice', name: 'Rice' });
@@ -144,10 +146,42 @@ describe('reading offline', () => {
     expect(screen.getByText(/only the part saved on this phone/)).toBeOnTheScreen();
   });
 
+  it('has the address of an order in transit that was never opened', async () => {
+    await launchAndDisconnect({ 'GET /orders': buildPage([buildOrder({ status: 'in_transit' })]) });
+    await pressButton(/#1 /);
+    expect(screen.getByText('Calle 10 # 4-21')).toBeOnTheScreen();
+  });
+
   it('says when an order was never loaded', async () => {
     await launchAndDisconnect();
     await pressButton(/#1 /);
     expect(getHeading('Not saved on this phone')).toBeOnTheScreen();
+  });
+});
+
+describe('a price that changed before going offline', () => {
+  const changePriceAndDisconnect = async (app: TestApp) => {
+    app.server.setResponses({ 'GET /products': buildPage([{ ...rice, sale_price: '4.00', updated_at: NOW }]) });
+    await app.emitEvents({ type: 'catalog.changed' });
+    await app.setConnected(false);
+  };
+
+  it('shows in a form that was opened before the change', async () => {
+    const app = await launchApp({ ...STORE_RESPONSES, 'GET /products/rice': rice }, buildStaff('catalog'));
+    await pressButton(/Rice/);
+    await pressButton('Back');
+    await changePriceAndDisconnect(app);
+    await pressButton(/Rice/);
+    expect(screen.getByLabelText('Selling price')).toHaveDisplayValue('4.00');
+  });
+
+  it('shows in a search that was made before the change', async () => {
+    const app = await launchApp(STORE_RESPONSES, buildStaff('catalog'));
+    await enterText('Search products', 'rice');
+    await pressButton('Clear search');
+    await changePriceAndDisconnect(app);
+    await enterText('Search products', 'rice');
+    expect(getButton(/Rice/)).toHaveTextContent(/\$4\.00/);
   });
 });
 

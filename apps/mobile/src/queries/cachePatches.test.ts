@@ -99,6 +99,16 @@ describe('a product change', () => {
   });
 });
 
+describe('a cancelled refetch', () => {
+  it("requests none of a list's remaining pages", async () => {
+    const fetchPage = jest.fn(() => resolveLater(buildPage([], '/orders?cursor=next')));
+    queryClient.infiniteQuery({ ...createPagedOptions(orderKeys.list({}), fetchPage), pages: 20 }).catch(jest.fn());
+    await queryClient.cancelQueries();
+    await jest.runAllTimersAsync();
+    expect(fetchPage).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('an event during a request whose response predates it', () => {
   it('survives the refetch of a list', async () => {
     setRows(orderKeys.list({}), [buildOrder({ number: 1 })]);

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Customer, Schemas } from '@tendero/api';
 
 import { createPagedOptions, getCachedRows, usePagedRows } from './pagedRows';
+import { getListPollIntervalMs, LIVE_DATA_POLL_INTERVAL_MS } from './polling';
 import { useApi } from '../auth/SessionProvider';
 import { compareNames, matchesSearch } from '../format/text';
 
@@ -30,9 +31,15 @@ const matchesCustomer = (customer: Customer, search: string): boolean => {
 export const getCustomerListOptions = (api: Api, search: string) =>
   createPagedOptions(customerKeys.list(search), (pageUrl) => api.customers.listCustomers({ search }, pageUrl));
 
+/** No live event announces a customer who joins, so the tab refetches on each visit and polls while it is open. */
 export const useCustomers = (search: string) =>
   usePagedRows<Customer>(
-    { ...getCustomerListOptions(useApi(), search), subscribed: useIsFocused() },
+    {
+      ...getCustomerListOptions(useApi(), search),
+      staleTime: 0,
+      refetchInterval: getListPollIntervalMs,
+      subscribed: useIsFocused(),
+    },
     {
       listsKey: customerKeys.lists,
       unfilteredListKey: customerKeys.list(''),
@@ -42,7 +49,13 @@ export const useCustomers = (search: string) =>
   );
 
 export const useCustomerSummary = () =>
-  useQuery({ queryKey: customerKeys.summary, queryFn: useApi().customers.getSummary, subscribed: useIsFocused() });
+  useQuery({
+    queryKey: customerKeys.summary,
+    queryFn: useApi().customers.getSummary,
+    staleTime: 0,
+    refetchInterval: LIVE_DATA_POLL_INTERVAL_MS,
+    subscribed: useIsFocused(),
+  });
 
 export const useCustomer = (id: string) => {
   const api = useApi();

@@ -2,11 +2,11 @@
  * An order is new while it is pending, came from a customer after this phone first loaded orders, and has not been
  * opened on this phone. The marks live in the query cache, so they are persisted and erased with it.
  */
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { CancelledError, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Order } from '@tendero/api';
 import { useCallback, useEffect } from 'react';
 
-import { applyOrderChange, useOrders } from './orders';
+import { applyOrderChange, prefetchOrderDetail, useOrders } from './orders';
 import { LIVE_DATA_POLL_INTERVAL_MS } from './polling';
 import { useApi } from '../auth/SessionProvider';
 
@@ -55,14 +55,20 @@ export const useLatestOrdersPolling = ({ isEnabled }: { isEnabled: boolean }): v
   const queryClient = useQueryClient();
   useQuery({
     queryKey: LATEST_ORDERS_KEY,
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const { results } = await api.orders.listOrders({}, null);
+      // The member may have lost the permission while the request was in flight.
+      if (signal.aborted) throw new CancelledError();
       const latestNumber = results[0]?.number ?? 0;
       queryClient.setQueryData<ReadMarks>(
         READ_MARKS_KEY,
         (marks) => marks ?? { baselineNumber: latestNumber, openedNumbers: [] },
       );
       for (const order of results) applyOrderChange(queryClient, order);
+      // A driver who loses the signal still needs the address and phone of each delivery.
+      for (const order of results.filter(({ status }) => status === 'in_transit')) {
+        if (!signal.aborted) await prefetchOrderDetail(queryClient, api, order);
+      }
       return latestNumber;
     },
     enabled: isEnabled,

@@ -1,5 +1,6 @@
-import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode, type Order, type OrderDetail, type Query, type Schemas } from '@tendero/api';
+import { useIsFocused } from '@react-navigation/native';
+import { noop, type QueryClient, queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type Api, hasErrorCode, type Order, type OrderDetail, type Query, type Schemas } from '@tendero/api';
 
 import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
 import { customerKeys } from './customers';
@@ -92,15 +93,23 @@ export const useOrders = (filter: OrderFilter) => {
   );
 };
 
-export const useOrder = (id: string) => {
-  const api = useApi();
-  return useQuery({ queryKey: orderKeys.detail(id), queryFn: () => api.orders.getOrder(id) });
+const getOrderOptions = (api: Api, id: string) =>
+  queryOptions({ queryKey: orderKeys.detail(id), queryFn: () => api.orders.getOrder(id) });
+
+export const useOrder = (id: string) => useQuery(getOrderOptions(useApi(), id));
+
+/** Loads the detail of `order` unless this version is cached. Never rejects. */
+export const prefetchOrderDetail = async (queryClient: QueryClient, api: Api, order: Order): Promise<void> => {
+  const options = getOrderOptions(api, order.id);
+  const cachedDetail = queryClient.getQueryData(options.queryKey);
+  if (!cachedDetail || isOlderVersion(cachedDetail, order)) await queryClient.query(options).catch(noop);
 };
 
 export const useOrderSummary = () =>
   useQuery({
     queryKey: orderKeys.summary,
     queryFn: useApi().orders.getSummary,
+    subscribed: useIsFocused(),
     refetchInterval: LIVE_DATA_POLL_INTERVAL_MS,
   });
 

@@ -1,7 +1,7 @@
 import {
+  CancelledError,
   type InfiniteData,
   infiniteQueryOptions,
-  keepPreviousData,
   type QueryClient,
   type QueryKey,
   useInfiniteQuery,
@@ -16,7 +16,7 @@ export interface IdentifiedRow {
   id: string;
 }
 
-export type Pages<Row> = InfiniteData<Page<Row>>;
+export type Pages<Row> = InfiniteData<Page<Row>, string | null>;
 
 export interface PagedRows<Row> {
   /** Undefined until there is something to show. */
@@ -43,7 +43,11 @@ export const createPagedOptions = <Row>(
 ) =>
   infiniteQueryOptions({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    queryFn: ({ pageParam, signal }) => {
+      // A refetch requests every loaded page, and stops on cancellation only if `signal` is read.
+      if (signal.aborted) throw new CancelledError();
+      return fetchPage(pageParam);
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     // Structural sharing compares by index, so one inserted row would give every later row a new identity.
@@ -62,18 +66,25 @@ export const getCachedRows = <Row extends IdentifiedRow>(queryClient: QueryClien
   return getUniqueRows(queries.flatMap(({ queryKey }) => queryClient.getQueryData<Pages<Row>>(queryKey)?.pages ?? []));
 };
 
-const filterCachedRows = <Row extends IdentifiedRow>(
+/** Rebuilds `list` from the other cached lists if it was never loaded or is older than the unfiltered list. */
+const applyOfflineFilter = <Row extends IdentifiedRow>(
   queryClient: QueryClient,
+  list: PagedRows<Row>,
   { listsKey, unfilteredListKey, matchesRow, compareRows }: OfflineFilter<Row>,
-): Partial<PagedRows<Row>> => {
+): PagedRows<Row> => {
   const unfilteredList = queryClient.getQueryState<Pages<Row>>(unfilteredListKey);
-  if (!unfilteredList?.data) return {};
+  if (!unfilteredList?.data || unfilteredList.dataUpdatedAt <= list.dataUpdatedAt) return list;
   return {
+    ...list,
     rows: getCachedRows<Row>(queryClient, listsKey).filter(matchesRow).sort(compareRows),
     dataUpdatedAt: unfilteredList.dataUpdatedAt,
-    isPartial: unfilteredList.data.pages.every((page) => page.next !== null),
+    isPartial: list.rows ? list.isPartial : unfilteredList.data.pages.every((page) => page.next !== null),
   };
 };
+
+/** The previous filter's rows stay while the next filter loads, but its empty state would be a wrong answer. */
+const keepPreviousRows = <Row>(previousData: Pages<Row> | undefined): Pages<Row> | undefined =>
+  previousData?.pages[0]?.results.length ? previousData : undefined;
 
 export const usePagedRows = <Row extends IdentifiedRow>(
   options: ReturnType<typeof createPagedOptions<Row>>,
@@ -81,7 +92,7 @@ export const usePagedRows = <Row extends IdentifiedRow>(
 ): PagedRows<Row> => {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const query = useInfiniteQuery({ ...options, placeholderData: isOffline ? undefined : keepPreviousData });
+  const query = useInfiniteQuery({ ...options, placeholderData: isOffline ? undefined : keepPreviousRows<Row> });
   const { data, error, dataUpdatedAt, hasNextPage, refetch, fetchNextPage } = query;
   const rows = useMemo(() => data && getUniqueRows(data.pages), [data]);
 
@@ -91,13 +102,13 @@ export const usePagedRows = <Row extends IdentifiedRow>(
     await fetchNextPage({ cancelRefetch: false });
   };
 
-  return {
+  const list: PagedRows<Row> = {
     rows,
     error,
     dataUpdatedAt,
     isPartial: hasNextPage,
     loadNextPage: () => hasNextPage && void loadNextPage(),
     refetch,
-    ...(isOffline && !rows && offlineFilter && filterCachedRows(queryClient, offlineFilter)),
   };
+  return isOffline && offlineFilter ? applyOfflineFilter(queryClient, list, offlineFilter) : list;
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Product, Query, Schemas } from '@tendero/api';
 
@@ -5,7 +6,7 @@ import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } fro
 import { categoryKeys } from './categories';
 import { useIdempotentMutation } from './idempotency';
 import { createPagedOptions, getCachedRows, type Pages, usePagedRows } from './pagedRows';
-import { LIVE_DATA_POLL_INTERVAL_MS } from './polling';
+import { getListPollIntervalMs, LIVE_DATA_POLL_INTERVAL_MS } from './polling';
 import { reportKeys } from './reports';
 import { useHasPermission } from '../auth/membership';
 import { useApi } from '../auth/SessionProvider';
@@ -49,7 +50,7 @@ export const invalidateStockTotals = (queryClient: QueryClient): void =>
   refreshQueries(queryClient, productKeys.summary, productKeys.stockLists, reportKeys.inventory);
 
 export const invalidateCatalog = (queryClient: QueryClient): void => {
-  refreshQueries(queryClient, productKeys.lists, productKeys.details, categoryKeys.all);
+  refreshQueries(queryClient, productKeys.lists, productKeys.details, categoryKeys.all, reportKeys.belowCost);
   invalidateStockTotals(queryClient);
 };
 
@@ -58,11 +59,7 @@ export const getProductListOptions = (api: Api, filter: ProductFilter) =>
 
 export const useProducts = (filter: ProductFilter) =>
   usePagedRows<Product>(
-    {
-      ...getProductListOptions(useApi(), filter),
-      // A refetch requests every loaded page, so a longer list is polled less often.
-      refetchInterval: (query) => LIVE_DATA_POLL_INTERVAL_MS * (query.state.data?.pages.length ?? 1),
-    },
+    { ...getProductListOptions(useApi(), filter), refetchInterval: getListPollIntervalMs },
     {
       listsKey: productKeys.lists,
       unfilteredListKey: productKeys.list({ active: filter.active }),
@@ -71,14 +68,16 @@ export const useProducts = (filter: ProductFilter) =>
     },
   );
 
-/** Starts from the product's row in a cached list, which has every field. */
+/** A list's row has every field, so it stands in for a detail that is not loaded or is older. */
 export const useProduct = (id: string | undefined) => {
   const api = useApi();
   const queryClient = useQueryClient();
+  const listRow = getCachedRows<Product>(queryClient, productKeys.lists).find((product) => product.id === id);
   return useQuery({
     queryKey: productKeys.detail(id),
     queryFn: id ? () => api.products.getProduct(id) : skipToken,
-    placeholderData: () => getCachedRows<Product>(queryClient, productKeys.lists).find((product) => product.id === id),
+    placeholderData: listRow,
+    select: (product) => (listRow && isOlderVersion(product, listRow) ? listRow : product),
   });
 };
 
@@ -87,6 +86,7 @@ export const useProductSummary = () =>
     queryKey: productKeys.summary,
     queryFn: useApi().products.getSummary,
     enabled: useHasPermission('catalog', 'stock'),
+    subscribed: useIsFocused(),
     refetchInterval: LIVE_DATA_POLL_INTERVAL_MS,
   });
 

@@ -13,6 +13,7 @@ import { useIsOffline } from '../offline/connectivity';
 export const reportKeys = {
   sales: ['reports', 'sales'],
   inventory: ['reports', 'inventory'],
+  belowCost: ['reports', 'belowCost'],
 };
 
 const useRangeQuery = <Data>(name: string, range: DateRange, fetchData: (range: DateRange) => Promise<Data>) =>
@@ -29,14 +30,14 @@ export const useTopProducts = (range: DateRange) => useRangeQuery('products', ra
 
 export const useInventoryReport = () =>
   useQuery({
-    queryKey: [...reportKeys.inventory, 'totals'],
+    queryKey: reportKeys.inventory,
     queryFn: useApi().reports.getInventory,
     subscribed: useIsFocused(),
   });
 
 export const useBelowCostProducts = () =>
   usePagedRows({
-    ...createPagedOptions([...reportKeys.inventory, 'belowCost'], useApi().reports.listBelowCostProducts),
+    ...createPagedOptions(reportKeys.belowCost, useApi().reports.listBelowCostProducts),
     subscribed: useIsFocused(),
   });
 

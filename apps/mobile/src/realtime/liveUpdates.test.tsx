@@ -1,5 +1,5 @@
 import { ListRow } from '@tendero/ui';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PagedList } from '../components/PagedList';
 import {
@@ -48,6 +48,23 @@ describe('a new order', () => {
     expect(getTexts(/^(Customer \d|New)$/)).toEqual(['Customer 4', 'New', 'Customer 3', 'Customer 2', 'Customer 1']);
     expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
     expect(app.adapters.haptics.signalNewOrder).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives no second haptic when its event is delivered again', async () => {
+    const app = await launchStore();
+    await app.emitEvents(buildOrderEvent('order.created', newOrder));
+    await advanceTime(2000);
+    await app.emitEvents(buildOrderEvent('order.created', newOrder));
+    expect(app.adapters.haptics.signalNewOrder).toHaveBeenCalledTimes(1);
+  });
+
+  it('is in the pending count when it arrived while another tab was open', async () => {
+    const app = await launchStore();
+    await openTab('More');
+    app.server.setResponses({ 'GET /orders/summary': { pending_count: 4, in_transit_count: 0 } });
+    await app.emitEvents(buildOrderEvent('order.created', newOrder));
+    await openTab('Orders');
+    expect(screen.getByRole('radio', { name: 'Pending · 4' })).toBeOnTheScreen();
   });
 
   it('loses its badge once it is opened', async () => {
@@ -174,20 +191,19 @@ describe('rendering', () => {
 });
 
 describe('a burst of 100 orders with their stock events', () => {
+  /** Emits 10 orders every 250 ms. */
   const emitBurst = async ({ sockets }: TestApp) => {
-    for (let number = 4; number <= 103; number += 1) {
-      await act(async () => {
-        sockets.getLatestSocket().emitEvent(buildOrderEvent('order.created', { number }));
-        sockets.getLatestSocket().emitEvent(buildStockEvent({ id: 'Cola', stock: 1000 - number }));
-        await jest.advanceTimersByTimeAsync(50);
-      });
+    for (let index = 1; index <= 100; index += 1) {
+      sockets.getLatestSocket().emitEvent(buildOrderEvent('order.created', { number: orders.length + index }));
+      sockets.getLatestSocket().emitEvent(buildStockEvent({ id: 'Cola', stock: 1000 - index }));
+      if (index % 10 === 0) await advanceTime(250);
     }
     await advanceTime();
   };
 
-  it('causes at most 3 refetches on Orders, with every other tab mounted', async () => {
+  it.each(['Orders', 'Catalog', 'Customers', 'Reports'])('causes at most 3 refetches on %s', async (shownTab) => {
     const app = await launchStore();
-    for (const title of ['Catalog', 'Customers', 'Reports', 'More', 'Orders']) await openTab(title);
+    for (const title of ['Catalog', 'Customers', 'Reports', 'More', shownTab]) await openTab(title);
     app.server.clearRequests();
     await emitBurst(app);
     expect(getOrdersTab()).toHaveAccessibleName('Orders, 100 new');

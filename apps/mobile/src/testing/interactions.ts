@@ -77,7 +77,7 @@ const getRefreshableList = () => {
 };
 
 export const pullToRefresh = async (): Promise<void> => {
-  await act(() => getRefreshableList().props.refreshControl.props.onRefresh());
+  await act(() => void getRefreshableList().props.refreshControl.props.onRefresh());
   await advanceTime();
 };
 

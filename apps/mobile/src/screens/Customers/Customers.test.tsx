@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCustomer, buildOrder, buildOrderDetail, buildPage, buildStaff } from '../../testing/builders';
-import { enterText, getButton, getHeading, pressButton, queryButton } from '../../testing/interactions';
+import { advanceTime, enterText, getButton, getHeading, pressButton, queryButton } from '../../testing/interactions';
 import { launchApp } from '../../testing/testApp';
 
 const launchWithCustomer = (customer = buildCustomer(), member = buildStaff('customers')) =>
@@ -26,6 +26,13 @@ describe('Customers', () => {
   it('shows the name, city and phone', async () => {
     await launchWithCustomer();
     expect(getButton(/Bogotá/)).toHaveTextContent(/María Pérez.*Bogotá · \+57 300 1234567/);
+  });
+
+  it('shows a customer who joins while the list is open', async () => {
+    const { server } = await launchApp({}, buildStaff('customers'));
+    server.setResponses({ 'GET /customers': buildPage([buildCustomer()]) });
+    await advanceTime(30_000);
+    expect(screen.getByText('María Pérez')).toBeOnTheScreen();
   });
 
   it('searches for the trimmed text', async () => {

@@ -113,7 +113,7 @@ describe('the preview', () => {
     const { server } = await chooseFile(
       buildPreview({ number_question: { cell: 'B2', value: '1.250', product_name: 'Café', readings } }),
     );
-    expect(getButton('Import 3 products')).toBeDisabled();
+    expect(getButton('Answer the question first')).toBeDisabled();
     await chooseOption(/decimals with a comma/);
     expect(server.getBodies(UPDATE_ROUTE)).toEqual([{ decimal_mark: ',' }]);
     expect(getButton('Import 3 products')).toBeEnabled();
