@@ -44,7 +44,8 @@ def create_demo_orders(
     for _, month_group in groupby(plans, key=lambda plan: plan.placed_at.month):
         month_plans = list(month_group)
         for plan in month_plans:
-            quantities.update({line["product_id"]: line["qty"] for line in plan.lines})
+            if OrderStatus.CANCELLED not in plan.statuses:
+                quantities.update({line["product_id"]: line["qty"] for line in plan.lines})
         _add_stock(members[0], +quantities, note, month_plans[0].placed_at - timedelta(seconds=30))
         quantities.subtract(+quantities)
         note = "restock"
