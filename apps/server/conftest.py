@@ -13,7 +13,7 @@ from tendero.accounts.models import Role
 from tendero.core.tenancy import APPLICATION_ROLE
 from tendero.testing.clients import create_customer_client, create_member_client
 from tendero.testing.databases import execute_database_statement
-from tendero.testing.factories import BusinessFactory, CustomerFactory, MemberFactory
+from tendero.testing.factories import BusinessFactory, CustomerFactory, MemberFactory, ProductFactory
 from tendero.testing.roles import use_database_role
 from tendero.testing.store import create_store
 
@@ -71,6 +71,11 @@ def owner(business):
 @pytest.fixture
 def owner_client(owner):
     return create_member_client(owner)
+
+
+@pytest.fixture
+def product(business):
+    return ProductFactory(business=business, name="Cola", stock=10)
 
 
 @pytest.fixture

@@ -4,6 +4,7 @@ import secrets
 from collections.abc import Iterable
 from datetime import timedelta
 
+from django.conf import settings
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
@@ -21,8 +22,13 @@ def get_thumbnail_path(photo_path: str) -> str:
     return THUMBNAIL_DIRECTORY + photo_path.removeprefix(PHOTO_DIRECTORY)
 
 
+def get_photo_url(photo_path: str) -> str:
+    """Generated names need no escaping, and default_storage.url is slow enough to show in a product list."""
+    return settings.MEDIA_URL + photo_path
+
+
 def get_thumbnail_url(photo_path: str) -> str:
-    return default_storage.url(get_thumbnail_path(photo_path))
+    return get_photo_url(get_thumbnail_path(photo_path))
 
 
 def save_photo_files(photo: ProcessedPhoto) -> str:

@@ -88,7 +88,8 @@ def get_recent_stock_alerts(*, business: Business, since: datetime | None = None
 
 def _build_search_condition(search: str) -> Q:
     name_condition = build_terms_condition("normalized_name", normalize_text(search).split())
-    return name_condition | Q(normalized_barcode=normalize_barcode(search)) if search.isdigit() else name_condition
+    may_be_barcode = any(map(str.isdigit, search))
+    return name_condition | Q(normalized_barcode=normalize_barcode(search)) if may_be_barcode else name_condition
 
 
 def _build_sold_quantity_subquery() -> Subquery:

@@ -1,10 +1,10 @@
+from datetime import UTC
 from typing import Any
 
-from django.core.files.storage import default_storage
 from rest_framework import serializers
 
 from tendero.catalog import models, restock
-from tendero.catalog.photo_files import get_thumbnail_url
+from tendero.catalog.photo_files import get_photo_url, get_thumbnail_url
 from tendero.core.row_serializers import RowSerializer
 from tendero.core.serializers import MoneyField, PriceField, SearchQuerySerializer, Serializer
 
@@ -30,7 +30,7 @@ class PhotoSerializer(Serializer):
     thumbnail_url = serializers.CharField(help_text="Relative to the API's address.")
 
     def to_representation(self, instance: str) -> dict[str, Any]:
-        return {"path": instance, "url": default_storage.url(instance), "thumbnail_url": get_thumbnail_url(instance)}
+        return {"path": instance, "url": get_photo_url(instance), "thumbnail_url": get_thumbnail_url(instance)}
 
 
 class CoverThumbnailField(serializers.CharField):
@@ -123,7 +123,7 @@ class StockAlertSerializer(ProductSerializer):
 
 
 class RecentStockAlertsQuerySerializer(Serializer):
-    since = serializers.DateTimeField(required=False)
+    since = serializers.DateTimeField(required=False, default_timezone=UTC)
 
 
 class RecentStockAlertsSerializer(Serializer):

@@ -84,6 +84,7 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "tendero.core.middleware.forbid_response_caching",
     "tendero.core.middleware.bypass_row_security_for_admin",
 ]
 
@@ -101,6 +102,8 @@ TEMPLATES = [
     },
 ]
 
+# The default page cost assumes spinning disks, and makes a search sort a whole table instead of reading its index.
+PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1"
 database: dict[str, Any] = env.db_url("DATABASE_URL")
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
@@ -113,7 +116,7 @@ DATABASES: dict[str, dict[str, Any]] = {
             "tcp_user_timeout": 5000,
             **database.get("OPTIONS", {}),
             # Django's assume_role option deadlocks with the pool, so the role is a connection parameter.
-            "options": f"-c role={APPLICATION_ROLE} -c jit=off",
+            "options": f"-c role={APPLICATION_ROLE} {PLANNER_OPTIONS}",
             "pool": {
                 "min_size": 2,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=16),

@@ -10,6 +10,7 @@ from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.errors import ConflictError, ErrorCode
 from tendero.core.locks import acquire_lock
 from tendero.core.models import IdempotencyRecord
@@ -17,6 +18,7 @@ from tendero.core.text import compute_digest
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 IDEMPOTENCY_RETENTION = timedelta(hours=24)
+RECORD_QUERY = CompiledQuery(IdempotencyRecord.objects.filter(key_digest=Parameter("key_digest")))
 
 Handler = TypeVar("Handler", bound=Callable[..., Response])
 
@@ -37,8 +39,8 @@ def idempotent(handler: Handler) -> Handler:
         key_digest = compute_digest(f"{request.user.pk}:{request.path}:{key}")
         request_digest = compute_digest(json.dumps(request.data, sort_keys=True, default=_compute_file_digest))
         acquire_lock("idempotency", key_digest)
-        if record := IdempotencyRecord.objects.filter(key_digest=key_digest).first():
-            return _replay_response(record, request_digest)
+        if records := RECORD_QUERY.fetch_instances(key_digest=key_digest):
+            return _replay_response(records[0], request_digest)
 
         response = handler(view, request, **kwargs)
         IdempotencyRecord.objects.create(

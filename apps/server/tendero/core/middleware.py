@@ -31,6 +31,18 @@ def bypass_row_security_for_admin(get_response: Handler) -> Handler:
     return handle_request
 
 
+def forbid_response_caching(get_response: Handler) -> Handler:
+    """Keep responses out of a phone's HTTP disk cache, which signing out does not erase."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if "Authorization" in request.headers:
+            response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request
+
+
 class DatabaseOutageMiddleware(MiddlewareMixin):
     """Answers 503 when PostgreSQL is unreachable. ATOMIC_REQUESTS connects before the API's exception handler runs."""
 

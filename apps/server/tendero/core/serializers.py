@@ -32,6 +32,10 @@ class PriceField(serializers.DecimalField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=12, decimal_places=2, min_value=Decimal(0), **kwargs)
 
+    def to_internal_value(self, data: Any) -> Decimal:
+        # Adding zero turns "-0.00" into "0.00".
+        return super().to_internal_value(data) + 0
+
 
 class MoneyField(serializers.CharField):
     """An output amount of any magnitude, such as "3.50"."""

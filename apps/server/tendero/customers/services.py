@@ -2,11 +2,13 @@ import secrets
 from typing import Any
 
 from tendero.accounts.models import Business
+from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.locks import acquire_lock
-from tendero.core.tenancy import bypass_row_security
 from tendero.core.text import compute_digest
 from tendero.customers.models import Customer
 from tendero.customers.phones import parse_phone
+
+TOKEN_QUERY = CompiledQuery(Customer.objects.filter(token_digest=Parameter("digest")), {"business": Business})
 
 
 def create_customer(*, business: Business, values: dict[str, Any]) -> tuple[Customer, str]:
@@ -35,8 +37,8 @@ def update_customer(*, customer: Customer, values: dict[str, Any]) -> Customer:
 
 
 def find_customer_by_token(token: str) -> Customer | None:
-    with bypass_row_security():
-        return Customer.objects.select_related("business").filter(token_digest=compute_digest(token)).first()
+    customers = TOKEN_QUERY.fetch_instances_of_all_tenants(digest=compute_digest(token))
+    return customers[0] if customers else None
 
 
 def _apply_values(customer: Customer, values: dict[str, Any]) -> None:

@@ -5,10 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, F, Q, QuerySet
+from django.http import Http404
 
 from tendero.accounts.models import Business
 from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.dates import get_day_start, get_next_day_start
+from tendero.customers.models import Customer
 from tendero.customers.selectors import list_customers_by_name
 from tendero.orders.models import Order, OrderItem, OrderStatus, OrderStatusChange
 
@@ -17,6 +19,9 @@ MAX_LISTED_CUSTOMER_COUNT = 200
 LIST_FIELDS = ["id", "number", "customer_id", "channel", "status", "total", "item_count", "created_at", "updated_at"]
 LIST_ANNOTATIONS = {"customer_name": F("customer__full_name")}
 
+ORDER_BY_ID = Order.objects.filter(business_id=Parameter("business_id"), id=Parameter("order_id"))
+ORDER_QUERY = CompiledQuery(ORDER_BY_ID, {"customer": Customer})
+LOCK_QUERY = CompiledQuery(ORDER_BY_ID.select_for_update(no_key=True, of=["self"]), {"customer": Customer})
 ITEMS_QUERY = CompiledQuery(
     OrderItem.objects.filter(order_id=Parameter("order_id")).annotate(photos=F("product__photos"))
 )
@@ -52,8 +57,12 @@ def list_orders(
     return orders.values_list(*LIST_FIELDS, *LIST_ANNOTATIONS, named=True)
 
 
-def get_detailed_orders(business: Business) -> QuerySet[Order]:
-    return Order.objects.filter(business=business).select_related("customer")
+def get_order(*, business: Business, order_id: UUID, for_update: bool = False) -> Order:
+    query = LOCK_QUERY if for_update else ORDER_QUERY
+    orders = query.fetch_instances(business_id=business.id, order_id=order_id)
+    if not orders:
+        raise Http404
+    return orders[0]
 
 
 def list_order_items(order: Order) -> Sequence[OrderItem]:

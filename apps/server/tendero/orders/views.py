@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -36,7 +35,7 @@ class OrderViewSet(MemberViewSet):
 
     @extend_schema(responses=OrderDetailSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        order = get_object_or_404(selectors.get_detailed_orders(self.business), id=pk)
+        order = selectors.get_order(business=self.business, order_id=pk)
         return Response(OrderDetailSerializer(order).data)
 
     @extend_schema(responses=serializers.OrderSummarySerializer)

@@ -1,6 +1,7 @@
 """The life cycle of a product import: upload, preview, confirmation, job and expiry."""
 
 from typing import Any
+from urllib.parse import unquote
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import storages
@@ -29,7 +30,9 @@ def create_import(*, member: Member, file: "UploadedFile[bytes]") -> dict[str, A
     """Store `file` as a draft and return its preview."""
     content = read_upload(file)
     table = read_table(content)
-    draft = ProductImport(business=member.business, member=member, status=JobStatus.DRAFT, file_name=file.name or "")
+    # React Native percent-encodes a multipart file name, and PostgreSQL cannot store a NUL.
+    file_name = unquote(file.name or "").replace("\0", "")
+    draft = ProductImport(business=member.business, member=member, status=JobStatus.DRAFT, file_name=file_name)
     _reset_options(draft, table)
     preview = _save_draft(draft, table)
     storages["private"].save(draft.file_path, ContentFile(content))

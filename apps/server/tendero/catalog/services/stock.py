@@ -6,17 +6,24 @@ from uuid import UUID
 from tendero.accounts.models import Business, Member
 from tendero.catalog.events import publish_stock_changes
 from tendero.catalog.models import MAX_STOCK, MAX_STOCK_DELTA, Product, StockMovement, StockMovementReason
+from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.errors import FieldError
 
 # The app translates these notes; any other note is the member's own text.
 OPENING_STOCK_NOTE = "opening"
 RECOUNT_NOTE = "recount"
 
+LOCK_QUERY = CompiledQuery(
+    Product.objects.filter(business_id=Parameter("business_id"), id__in=Parameter("ids", "SELECT unnest(%s::uuid[])"))
+    .select_for_update(no_key=True)
+    .order_by("id")
+)
+
 
 def lock_products(business: Business, product_ids: Collection[UUID]) -> dict[UUID, Product]:
     """Lock the existing products among `product_ids`, always in id order, so that writers cannot deadlock."""
-    products = Product.objects.filter(business=business, id__in=product_ids)
-    return {product.id: product for product in products.select_for_update(no_key=True).order_by("id")}
+    products = LOCK_QUERY.fetch_instances(business_id=business.id, ids=list(product_ids))
+    return {product.id: product for product in products}
 
 
 def save_products(products: Collection[Product], field_names: list[str]) -> None:

@@ -1,7 +1,7 @@
 import pytest
 
-from tendero.catalog.tests.lists import list_values
 from tendero.catalog.tests.requests import create_product
+from tendero.testing.lists import list_values
 
 pytestmark = pytest.mark.django_db
 

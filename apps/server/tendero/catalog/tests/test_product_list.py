@@ -1,9 +1,9 @@
 import pytest
 
-from tendero.catalog.tests.lists import count_queries, list_rows, list_values
 from tendero.catalog.tests.requests import adjust_stock, create_product, update_product
 from tendero.testing.clients import create_staff_client
 from tendero.testing.factories import CategoryFactory, ProductFactory
+from tendero.testing.lists import count_queries, list_rows, list_values
 
 pytestmark = pytest.mark.django_db
 
@@ -109,3 +109,10 @@ def test_list_query_count_is_constant(business, owner_client, path):
         create_low_product()
 
     assert count_queries(owner_client, path) == expected_count
+
+
+@pytest.mark.parametrize("barcode", ["SKU-12", "0 36000 29145 2"])
+def test_search_finds_a_barcode_that_is_not_only_digits(business, owner_client, barcode):
+    ProductFactory(business=business, barcode=barcode)
+
+    assert list_values(owner_client, "/products", "barcode", search=barcode) == [barcode]

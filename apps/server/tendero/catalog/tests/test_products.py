@@ -3,10 +3,10 @@ from functools import partial
 import pytest
 
 from tendero.catalog.models import Product
-from tendero.catalog.tests.lists import list_rows, list_values
 from tendero.catalog.tests.requests import create_product, get_product, update_product
 from tendero.testing.clients import create_staff_client
 from tendero.testing.factories import CategoryFactory, ProductFactory
+from tendero.testing.lists import list_rows, list_values
 from tendero.testing.requests import change_status, get_field_error_codes, place_order, run_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -172,3 +172,9 @@ def test_deletion_concurrent_with_an_order_has_a_serial_outcome(owner_client, cu
 @pytest.mark.parametrize("method", ["get", "patch", "delete"])
 def test_product_of_another_business_is_not_found(owner_client, method):
     assert getattr(owner_client, method)(f"/products/{ProductFactory().id}").status_code == 404
+
+
+def test_negative_zero_price_is_zero(owner_client):
+    response = owner_client.post("/products", {"name": "Sample", "sale_price": "-0.00"})
+
+    assert response.json()["sale_price"] == "0.00"

@@ -5,10 +5,10 @@ import pytest
 from hypothesis import given, settings, strategies
 
 from tendero.accounts.models import Role
-from tendero.catalog.tests.lists import list_rows, list_values
 from tendero.catalog.tests.requests import adjust_stock, get_product, update_product
 from tendero.testing.clients import create_customer_client, create_member_client
 from tendero.testing.factories import CustomerFactory, MemberFactory, ProductFactory
+from tendero.testing.lists import list_rows, list_values
 from tendero.testing.requests import change_status, get_field_error_codes, place_order, run_concurrently
 
 pytestmark = pytest.mark.django_db

@@ -3,11 +3,11 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from tendero.catalog.tests.lists import list_rows, list_values
 from tendero.catalog.tests.requests import adjust_stock, create_product, get_product, update_product
 from tendero.orders.tests.requests import place_order_at
 from tendero.testing.clients import create_staff_client
 from tendero.testing.factories import ProductFactory
+from tendero.testing.lists import list_rows, list_values
 from tendero.testing.requests import change_status, place_order
 
 pytestmark = pytest.mark.django_db
@@ -157,3 +157,9 @@ def test_alerts_are_listed_most_urgent_first_across_pages(
             place_order(customer_client, (product, sold_quantity))
 
     assert list_values(owner_client, "/stock-alerts", "name") == expected_names
+
+
+def test_no_alert_is_more_recent_than_the_last_representable_time(owner_client):
+    response = owner_client.get("/stock-alerts/recent", {"since": "9999-12-31T23:59:59"})
+
+    assert response.json()["product_count"] == 0

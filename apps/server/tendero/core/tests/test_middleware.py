@@ -44,3 +44,7 @@ def test_other_exception_is_answered_with_500():
         response = Client(raise_request_exception=False).get("/health")
 
     assert (response.status_code, response.json()["code"]) == (500, "server_error")
+
+
+def test_authenticated_response_must_not_be_cached(owner_client):
+    assert owner_client.get("/orders")["Cache-Control"] == "no-store"

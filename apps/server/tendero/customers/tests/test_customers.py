@@ -1,7 +1,7 @@
 import pytest
 
-from tendero.catalog.tests.lists import count_queries, list_values
 from tendero.testing.factories import CustomerFactory, ProductFactory
+from tendero.testing.lists import count_queries, list_values
 from tendero.testing.requests import change_status, place_order
 
 pytestmark = pytest.mark.django_db

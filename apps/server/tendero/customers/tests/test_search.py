@@ -1,8 +1,8 @@
 import pytest
 
-from tendero.catalog.tests.lists import list_rows, list_values
 from tendero.testing.clients import create_staff_client
 from tendero.testing.factories import CustomerFactory
+from tendero.testing.lists import list_rows, list_values
 
 pytestmark = pytest.mark.django_db
 

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from tendero.accounts.models import Member
@@ -12,7 +11,7 @@ from tendero.core.errors import ConflictError, ErrorCode, FieldError, ForbiddenE
 from tendero.core.events import EventType
 from tendero.orders.events import publish_order
 from tendero.orders.models import Order, OrderChannel, OrderStatus, OrderStatusChange
-from tendero.orders.selectors import get_detailed_orders
+from tendero.orders.selectors import get_order
 
 ALLOWED_TRANSITIONS: dict[str, set[str]] = {
     OrderStatus.PENDING: {OrderStatus.IN_TRANSIT, OrderStatus.CANCELLED},
@@ -24,8 +23,7 @@ VOID_TRANSITION = (OrderStatus.DELIVERED, OrderStatus.CANCELLED)
 
 
 def change_order_status(*, member: Member, order_id: UUID, expected_status: str, status: str) -> Order:
-    orders = get_detailed_orders(member.business).select_for_update(no_key=True, of=["self"])
-    order = get_object_or_404(orders, id=order_id)
+    order = get_order(business=member.business, order_id=order_id, for_update=True)
     if order.status != expected_status:
         raise ConflictError(ErrorCode.ORDER_CONFLICT, f"expected status {expected_status}, got {order.status}")
     _check_transition(order, status, member)

@@ -1,9 +1,9 @@
 import pytest
 
-from tendero.catalog.tests.lists import count_queries, list_values
 from tendero.orders.tests.requests import place_order_at, record_sale
 from tendero.testing.clients import create_customer_client, create_staff_client
 from tendero.testing.factories import BusinessFactory, CustomerFactory, ProductFactory
+from tendero.testing.lists import count_queries, list_values
 from tendero.testing.requests import change_status, get_field_error_codes, place_order
 
 pytestmark = pytest.mark.django_db

@@ -4,12 +4,12 @@ from decimal import Decimal
 import pytest
 from django.utils import timezone
 
-from tendero.catalog.tests.lists import list_rows
 from tendero.catalog.tests.requests import get_product, update_product
 from tendero.orders.models import Order
 from tendero.orders.tests.requests import record_sale
 from tendero.testing.clients import create_customer_client
 from tendero.testing.factories import CustomerFactory, ProductFactory
+from tendero.testing.lists import list_rows
 from tendero.testing.requests import place_order
 
 pytestmark = pytest.mark.django_db

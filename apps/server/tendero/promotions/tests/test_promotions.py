@@ -4,11 +4,11 @@ from functools import partial
 import pytest
 from django.utils import timezone
 
-from tendero.catalog.tests.lists import count_queries, list_values
 from tendero.promotions.models import Promotion
 from tendero.promotions.tests.requests import create_promotion
 from tendero.testing.clients import create_customer_client, create_staff_client
 from tendero.testing.factories import CustomerFactory
+from tendero.testing.lists import count_queries, list_values
 from tendero.testing.requests import get_field_error_codes, run_concurrently
 
 pytestmark = pytest.mark.django_db

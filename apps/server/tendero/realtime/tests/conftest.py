@@ -4,7 +4,6 @@ from threading import Thread
 import pytest
 
 from tendero.realtime.tests.sockets import LiveSocket
-from tendero.testing.factories import ProductFactory
 
 
 @pytest.fixture
@@ -31,8 +30,3 @@ def open_socket(server_loop):
     yield open_live_socket
     for socket in sockets:
         socket.close()
-
-
-@pytest.fixture
-def product(business):
-    return ProductFactory(business=business, stock=10)

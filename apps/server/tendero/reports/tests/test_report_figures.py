@@ -12,10 +12,10 @@ from hypothesis import given, settings, strategies
 
 from tendero.accounts.models import Role
 from tendero.catalog.models import Product
-from tendero.catalog.tests.lists import list_values
 from tendero.orders.tests.requests import place_order_at
 from tendero.testing.clients import create_customer_client, create_member_client
 from tendero.testing.factories import CustomerFactory, MemberFactory, ProductFactory
+from tendero.testing.lists import list_values
 from tendero.testing.requests import change_status
 
 pytestmark = pytest.mark.django_db

@@ -3,10 +3,10 @@ from decimal import Decimal
 
 import pytest
 
-from tendero.catalog.tests.lists import count_queries, list_values
 from tendero.catalog.tests.requests import create_product, update_product
 from tendero.orders.tests.requests import place_order_at, record_sale
 from tendero.testing.factories import BusinessFactory, ProductFactory
+from tendero.testing.lists import count_queries, list_values
 from tendero.testing.requests import change_status, get_field_error_codes, place_order
 
 pytestmark = pytest.mark.django_db

@@ -12,6 +12,7 @@ from tendero.spreadsheets.tests.requests import (
     get_nonzero_counts,
     list_new_values,
     preview_csv,
+    preview_file,
 )
 from tendero.testing.clients import create_staff_client
 from tendero.testing.factories import ProductFactory
@@ -147,3 +148,9 @@ def test_import_and_export_need_the_catalog_permission(business, method, path):
     client = create_staff_client(business, Permission.STOCK, Permission.REPORTS)
 
     assert getattr(client, method)(path).status_code == 403
+
+
+def test_percent_encoded_file_name_is_decoded(owner_client):
+    preview = preview_file(owner_client, b"Name,Price\nTea,2", "Lista%20de%20art%C3%ADculos.csv")
+
+    assert preview["file_name"] == "Lista de artículos.csv"

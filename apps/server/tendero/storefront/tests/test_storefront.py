@@ -2,9 +2,9 @@ from functools import partial
 
 import pytest
 
-from tendero.catalog.tests.lists import count_queries, list_rows, list_values
 from tendero.testing.clients import create_customer_client
 from tendero.testing.factories import CategoryFactory, CustomerFactory, ProductFactory
+from tendero.testing.lists import count_queries, list_rows, list_values
 from tendero.testing.requests import change_status, place_order, run_concurrently
 
 pytestmark = pytest.mark.django_db
