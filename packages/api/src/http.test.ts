@@ -9,7 +9,7 @@ import {
   NO_CONTENT,
   RawResponse,
   withholdResponse,
-} from '../../../apps/mobile/src/testing/cannedServer';
+} from '../testing/cannedServer';
 
 const createClient = (response: object = {}) => {
   const server = installCannedServer({ 'GET /orders': response, 'POST /orders': response });

@@ -1,5 +1,5 @@
 import { connectLiveSocket } from './liveSocket';
-import { createScriptedSockets } from '../../../apps/mobile/src/testing/scriptedSocket';
+import { createScriptedSockets } from '../testing/scriptedSocket';
 
 const connectSocket = () => {
   const sockets = createScriptedSockets();

@@ -1,4 +1,5 @@
 import type { Permission } from '@tendero/api';
+import { buildErrorResponse, delayResponse, withholdResponse } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -13,7 +14,6 @@ import {
   buildStaff,
   NOW,
 } from '../testing/builders';
-import { buildErrorResponse, delayResponse, withholdResponse } from '../testing/cannedServer';
 import {
   advanceTime,
   getButton,

@@ -1,4 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  buildErrorResponse,
+  type CannedResponses,
+  dropConnection,
+  withholdResponse,
+} from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -11,7 +17,6 @@ import {
   buildStaff,
   NOW,
 } from '../testing/builders';
-import { buildErrorResponse, type CannedResponses, dropConnection, withholdResponse } from '../testing/cannedServer';
 import {
   advanceTime,
   chooseOption,

@@ -1,3 +1,4 @@
+import { withholdResponse } from '@tendero/api/testing/cannedServer';
 import { ListRow } from '@tendero/ui';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -11,7 +12,6 @@ import {
   buildStockEvent,
   NOW,
 } from '../testing/builders';
-import { withholdResponse } from '../testing/cannedServer';
 import { advanceTime, enterText, getButton, getTexts, openTab, pressButton } from '../testing/interactions';
 import { launchApp, type TestApp } from '../testing/testApp';
 

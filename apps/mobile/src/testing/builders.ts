@@ -22,7 +22,7 @@ export const createBuilder =
 
 export const buildPage = <Row>(results: Row[], next: string | null = null): Page<Row> => ({ results, next });
 
-export const buildBusiness = createBuilder<Schemas['Business']>({
+const buildBusiness = createBuilder<Schemas['Business']>({
   id: 'business-1',
   name: 'La Esquina',
   currency: 'USD',

@@ -4,6 +4,14 @@ import { EventEmitter } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { LiveEvent, Membership } from '@tendero/api';
+import {
+  API_URL,
+  type CannedResponses,
+  dropConnection,
+  installCannedServer,
+  NO_CONTENT,
+} from '@tendero/api/testing/cannedServer';
+import { createScriptedSockets } from '@tendero/api/testing/scriptedSocket';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -16,9 +24,7 @@ import {
   buildSalesReport,
   NOW,
 } from './builders';
-import { API_URL, type CannedResponses, dropConnection, installCannedServer, NO_CONTENT } from './cannedServer';
 import { advanceTime } from './interactions';
-import { createScriptedSockets } from './scriptedSocket';
 import { createStandInAdapters } from './standInAdapters';
 import { App } from '../App';
 import { writeStoredSession } from '../auth/sessionStorage';

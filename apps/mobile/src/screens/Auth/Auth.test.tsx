@@ -1,7 +1,7 @@
+import { buildErrorResponse, delayResponse, dropConnection, NO_CONTENT } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import { buildOwner } from '../../testing/builders';
-import { buildErrorResponse, delayResponse, dropConnection, NO_CONTENT } from '../../testing/cannedServer';
 import { enterText, getButton, getHeading, pressButton, pressReturnKey, signIn } from '../../testing/interactions';
 import { launchSignedOutApp } from '../../testing/testApp';
 

@@ -1,3 +1,10 @@
+import {
+  buildErrorResponse,
+  buildFieldErrorResponse,
+  type CannedResponses,
+  delayResponse,
+  NO_CONTENT,
+} from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -8,13 +15,6 @@ import {
   buildProductSummary,
   buildStaff,
 } from '../../testing/builders';
-import {
-  buildErrorResponse,
-  buildFieldErrorResponse,
-  type CannedResponses,
-  delayResponse,
-  NO_CONTENT,
-} from '../../testing/cannedServer';
 import {
   advanceTime,
   chooseMenuAction,

@@ -1,8 +1,8 @@
 import type { Schemas } from '@tendero/api';
+import { buildFieldErrorResponse } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildProduct, buildStaff, createBuilder } from '../../testing/builders';
-import { buildFieldErrorResponse } from '../../testing/cannedServer';
 import { advanceTime, chooseOption, getButton, getHeading, pressButton } from '../../testing/interactions';
 import { launchApp } from '../../testing/testApp';
 

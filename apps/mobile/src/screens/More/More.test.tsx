@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
-
-import { buildOwner, buildStaff } from '../../testing/builders';
 import {
   buildErrorResponse,
   buildFieldErrorResponse,
   type CannedResponses,
   NO_CONTENT,
-} from '../../testing/cannedServer';
+} from '@tendero/api/testing/cannedServer';
+import { screen } from '@testing-library/react-native';
+
+import { buildOwner, buildStaff } from '../../testing/builders';
 import {
   chooseOption,
   enterText,

@@ -1,4 +1,5 @@
 import type { OrderDetail } from '@tendero/api';
+import { buildErrorResponse, delayResponse, withholdResponse } from '@tendero/api/testing/cannedServer';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -10,7 +11,6 @@ import {
   buildStaff,
   NOW,
 } from '../../testing/builders';
-import { buildErrorResponse, delayResponse, withholdResponse } from '../../testing/cannedServer';
 import {
   advanceTime,
   chooseOption,

@@ -1,3 +1,4 @@
+import { buildErrorResponse, type CannedResponses, dropConnection } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -9,7 +10,6 @@ import {
   buildStockEvent,
   LATER,
 } from '../../testing/builders';
-import { buildErrorResponse, type CannedResponses, dropConnection } from '../../testing/cannedServer';
 import {
   chooseMenuAction,
   enterText,

@@ -1,4 +1,5 @@
 import type { Schemas } from '@tendero/api';
+import { buildErrorResponse, type CannedResponses } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -11,7 +12,6 @@ import {
   buildStaff,
   createBuilder,
 } from '../../testing/builders';
-import { buildErrorResponse, type CannedResponses } from '../../testing/cannedServer';
 import {
   advanceTime,
   chooseOption,

@@ -1,8 +1,8 @@
 import type { Product } from '@tendero/api';
+import { buildFieldErrorResponse, dropConnection } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import { buildCustomer, buildOrderDetail, buildPage, buildProduct } from '../../testing/builders';
-import { buildFieldErrorResponse, dropConnection } from '../../testing/cannedServer';
 import { advanceTime, chooseOption, enterText, getButton, getHeading, pressButton } from '../../testing/interactions';
 import { launchApp, type TestApp } from '../../testing/testApp';
 

@@ -1,4 +1,5 @@
 import type { StockAlert } from '@tendero/api';
+import { type CannedResponses, dropConnection } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -12,7 +13,6 @@ import {
   createBuilder,
   NOW,
 } from '../../testing/builders';
-import { type CannedResponses, dropConnection } from '../../testing/cannedServer';
 import { chooseOption, enterText, getButton, getHeading, pressButton } from '../../testing/interactions';
 import { launchApp } from '../../testing/testApp';
 

@@ -1,4 +1,4 @@
-import type { LiveEvent, SocketFactory } from '@tendero/api';
+import type { LiveEvent, SocketFactory } from '../src';
 
 /** A WebSocket whose server side the test plays. */
 class ScriptedSocket {

@@ -1,6 +1,7 @@
 /** Canned HTTP responses behind axios's adapter. It holds no state and none of the API's rules. */
-import type { Schemas } from '@tendero/api';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+import type { Schemas } from '../src';
 
 export const API_URL = 'https://api.example.test';
 
