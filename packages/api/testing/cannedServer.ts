@@ -44,6 +44,12 @@ export const buildFieldErrorResponse = (fieldName: string, code: string): RawRes
 export const delayResponse = (response: object, delayMs: number) => (): Promise<object> =>
   new Promise((resolve) => setTimeout(resolve, delayMs, response));
 
+/** The app would catch a thrown error, so the test is failed through the console. */
+const reportMissingResponse = ({ route }: RecordedRequest): RawResponse => {
+  console.error(`No canned response for ${route}`);
+  return buildErrorResponse(404, 'not_found');
+};
+
 const parseRequest = (config: InternalAxiosRequestConfig): RecordedRequest => {
   const url = new URL(axios.getUri(config));
   return {
@@ -79,8 +85,7 @@ export const installCannedServer = (initialResponses: CannedResponses) => {
   axios.defaults.adapter = async (config) => {
     const request = parseRequest(config);
     requests.push(request);
-    const cannedResponse = outageResponse ?? responses[request.route];
-    if (!cannedResponse) console.error(`No canned response for ${request.route}`);
+    const cannedResponse = outageResponse ?? responses[request.route] ?? reportMissingResponse;
     const response = typeof cannedResponse === 'function' ? cannedResponse(request) : cannedResponse;
     return convertToAxiosResponse(await waitForResponse(response, config.timeout), config);
   };

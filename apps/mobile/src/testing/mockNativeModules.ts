@@ -1,7 +1,19 @@
 /** Replaces the native parts of UI libraries. What the app itself needs from a phone comes in through its adapters. */
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+// The library's mock renders a sheet in place. A real one renders in a portal, outside its screen's contexts.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  const { createElement } = jest.requireActual('react');
+  const { Portal } = jest.requireActual('react-native-paper');
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    render() {
+      return createElement(Portal, null, this.props.children);
+    }
+  }
+  return { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: Portal.Host };
+});
+
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

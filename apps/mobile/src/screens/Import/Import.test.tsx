@@ -98,6 +98,11 @@ describe('the preview', () => {
     expect(screen.getByText('“2.5” is not a whole number.')).toBeOnTheScreen();
   });
 
+  it('asks for the columns when no header is recognized', async () => {
+    await chooseFile(buildPreview({ mapping: { ...buildPreview().mapping, name: null, sale_price: null } }));
+    expect(screen.getByText(/Choose the columns with the name and the selling price/)).toBeOnTheScreen();
+  });
+
   it('maps a field to another column', async () => {
     const { server } = await chooseFile();
     await pressButton(/Cost price/);

@@ -210,6 +210,12 @@ describe('Order detail', () => {
     );
   });
 
+  it('calls the customer with only the orders permission', async () => {
+    const { adapters } = await openOrder({}, buildStaff('orders'));
+    await pressButton('Call');
+    expect(adapters.linking.openURL).toHaveBeenCalledWith('tel:+573001234567');
+  });
+
   it('lets an owner void a counter sale', async () => {
     const { server } = await openOrder({ channel: 'counter', status: 'delivered' });
     server.setResponses({ [STATUS_ROUTE]: buildOrderDetail({ status: 'cancelled', updated_at: NOW }) });

@@ -1,6 +1,6 @@
 import type { Schemas } from '@tendero/api';
 import { buildErrorResponse, type CannedResponses } from '@tendero/api/testing/cannedServer';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildInventoryReport,
@@ -71,7 +71,9 @@ describe('sales', () => {
 
   it('show the figure of a tapped bar', async () => {
     await openReports({ 'GET /reports/sales': report });
-    await pressElement(screen.getByTestId('2026-03-31', { includeHiddenElements: true }));
+    const bar = screen.getByTestId('2026-03-31', { includeHiddenElements: true });
+    await fireEvent(bar, 'layout', { nativeEvent: { layout: { width: 300 } } });
+    await pressElement(bar);
     expect(screen.getByText('Tue, Mar 31 · $40.00')).toBeOnTheScreen();
   });
 
@@ -130,6 +132,16 @@ describe('inventory', () => {
     await openReports(belowCostResponses);
     await pressButton(/Cola/);
     expect(getHeading('Edit product')).toBeOnTheScreen();
+  });
+
+  it('lists every product below cost on See all', async () => {
+    const products = ['1', '2', '3', '4'].map((id) => ({ ...product, id, thumbnail_url: null }));
+    await openReports({
+      'GET /reports/inventory': buildInventoryReport({ below_cost_count: 4 }),
+      'GET /reports/below-cost': buildPage(products),
+    });
+    await pressButton('See all');
+    expect(getTexts(/Cola/)).toHaveLength(4);
   });
 
   it('only lists a product below cost without the catalog permission', async () => {

@@ -2,7 +2,7 @@ import type { Product } from '@tendero/api';
 import { buildFieldErrorResponse, dropConnection } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomer, buildOrderDetail, buildPage, buildProduct } from '../../testing/builders';
+import { buildCustomer, buildOrderDetail, buildPage, buildProduct, NOW } from '../../testing/builders';
 import { advanceTime, chooseOption, enterText, getButton, getHeading, pressButton } from '../../testing/interactions';
 import { launchApp, type TestApp } from '../../testing/testApp';
 
@@ -14,6 +14,9 @@ const recordedSale = buildOrderDetail({ number: 8, channel: 'counter', status: '
 const openSale = async () => {
   const app = await launchApp({
     'GET /products': buildPage([coffee]),
+    'GET /products/coffee': coffee,
+    'GET /products/milk': milk,
+    'GET /products/rice': rice,
     'GET /customers/names': buildPage([buildCustomer()]),
     'POST /orders': recordedSale,
   });
@@ -46,14 +49,13 @@ describe('New sale', () => {
     expect(getButton(/#8 /)).toHaveTextContent(/Walk-in.*Delivered/);
   });
 
-  it('needs a customer for delivery', async () => {
-    const { server } = await openSale();
+  it('follows a price that another member changes', async () => {
+    const app = await openSale();
     await pressButton('Add one Coffee');
-    await chooseOption('For delivery');
-    await pressButton('Choose customer');
-    await pressButton(/María Pérez/);
-    await pressButton('Confirm sale');
-    expect(server.getBodies('POST /orders')).toMatchObject([{ status: 'pending', customer_id: 'customer-1' }]);
+    await pressButton('Add one Coffee');
+    app.server.setResponses({ 'GET /products/coffee': { ...coffee, sale_price: '25.00', updated_at: NOW } });
+    await app.emitEvents({ type: 'catalog.changed' });
+    expect(screen.getByText('$50.00')).toBeOnTheScreen();
   });
 
   it('keeps the cart when the server refuses the sale', async () => {
@@ -85,6 +87,47 @@ describe('New sale', () => {
   });
 });
 
+describe('a sale for delivery', () => {
+  const openDeliverySale = async () => {
+    const app = await openSale();
+    await pressButton('Add one Coffee');
+    await chooseOption('For delivery');
+    await pressButton('Choose customer');
+    await pressButton(/María Pérez/);
+    return app;
+  };
+
+  const enterDeliveryDetails = async () => {
+    await pressButton(/^Address and notes/);
+    await enterText('Delivery address', 'Carrera 7 # 12-30');
+    await enterText('Notes', 'Ring twice');
+    await pressButton('Done');
+  };
+
+  it('is a pending order of the chosen customer', async () => {
+    const { server } = await openDeliverySale();
+    await pressButton('Confirm sale');
+    expect(server.getBodies('POST /orders')).toMatchObject([{ status: 'pending', customer_id: 'customer-1' }]);
+  });
+
+  it('sends the typed address and notes', async () => {
+    const { server } = await openDeliverySale();
+    await enterDeliveryDetails();
+    await pressButton('Confirm sale');
+    expect(server.getBodies('POST /orders')).toMatchObject([
+      { delivery_address: 'Carrera 7 # 12-30', notes: 'Ring twice' },
+    ]);
+  });
+
+  it('sends no address once it is handed over instead', async () => {
+    const { server } = await openDeliverySale();
+    await enterDeliveryDetails();
+    await chooseOption('Handed over now');
+    await pressButton('Confirm sale');
+    expect(server.getBodies('POST /orders')[0]).not.toHaveProperty('delivery_address');
+  });
+});
+
 describe('scanning into a sale', () => {
   it('records three products in four taps from Orders', async () => {
     const app = await openSale();
@@ -113,6 +156,18 @@ describe('scanning into a sale', () => {
     await scanBarcode(app, '111', [coffee, milk]);
     expect(getHeading('Which product?')).toBeOnTheScreen();
     await pressButton(/Milk/);
+    expect(screen.getByText('1 × $3.50')).toBeOnTheScreen();
+  });
+
+  it('adds a product that is created for an unknown barcode', async () => {
+    const app = await openSale();
+    await pressButton('Scan barcode');
+    await scanBarcode(app, milk.barcode, []);
+    await pressButton('Create product');
+    await enterText('Name', 'Milk');
+    await enterText('Selling price', '3.50');
+    app.server.setResponses({ 'POST /products': milk, 'GET /products': buildPage([milk]) });
+    await pressButton('Save');
     expect(screen.getByText('1 × $3.50')).toBeOnTheScreen();
   });
 

@@ -21,7 +21,7 @@ const ADJUST_ROUTE = 'POST /stock-movements';
 const lowProduct = buildProduct({ stock: 4, stock_state: 'low', alert_started_at: NOW, updated_at: NOW });
 const buildAlert = createBuilder<StockAlert>({ ...lowProduct, daily_sales: 1.5, days_left: 2, reorder_quantity: 17 });
 
-const launchAsStockClerk = (responses: CannedResponses = {}) =>
+const launchAsStockClerk = (responses: CannedResponses = {}, member = buildStaff('stock')) =>
   launchApp(
     {
       'GET /products': buildPage([buildProduct({ stock: 10 })]),
@@ -30,7 +30,7 @@ const launchAsStockClerk = (responses: CannedResponses = {}) =>
       [ADJUST_ROUTE]: buildMovement({ delta: -6, stock_after: 4 }),
       ...responses,
     },
-    buildStaff('stock'),
+    member,
   );
 
 describe('Adjust stock', () => {
@@ -98,6 +98,13 @@ describe('Stock alerts', () => {
     await launchAsStockClerk({ 'GET /stock-alerts': buildPage([buildAlert()]) });
     await openAlerts();
     for (const text of [/4 left/, /Lasts 2 days/, /Sells 1\.5 a day/]) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('opens the form of a tapped product with the catalog permission', async () => {
+    await launchAsStockClerk({ 'GET /stock-alerts': buildPage([buildAlert()]) }, buildStaff('stock', 'catalog'));
+    await openAlerts();
+    await pressButton(/4 left/);
+    expect(getHeading('Edit product')).toBeOnTheScreen();
   });
 
   it('drops a product that is restocked from its row', async () => {
