@@ -1,4 +1,4 @@
-import { UiProvider, useThemeFonts } from '@tendero/ui';
+import { ConfirmationProvider, UiProvider, useThemeFonts } from '@tendero/ui';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -41,7 +41,10 @@ export const App = ({ adapters, apiUrl, onReady }: AppProps) => {
         <SessionProvider apiUrl={apiUrl} initialSession={initialSession}>
           <QueryCacheProvider>
             <ErrorBoundary FallbackComponent={CrashScreen}>
-              <RootNavigator />
+              {/* It remounts with the cache, so a dialog does not outlive its membership. */}
+              <ConfirmationProvider>
+                <RootNavigator />
+              </ConfirmationProvider>
             </ErrorBoundary>
           </QueryCacheProvider>
         </SessionProvider>

@@ -6,7 +6,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmationProvider } from './overlays/ConfirmationProvider';
 import { SnackbarProvider } from './overlays/SnackbarProvider';
 import { darkTheme, lightTheme } from './theme/paperTheme';
 
@@ -16,9 +15,7 @@ export const UiProvider = ({ children }: PropsWithChildren) => (
       <KeyboardProvider>
         <PaperProvider theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
           <ActionSheetProvider>
-            <SnackbarProvider>
-              <ConfirmationProvider>{children}</ConfirmationProvider>
-            </SnackbarProvider>
+            <SnackbarProvider>{children}</SnackbarProvider>
           </ActionSheetProvider>
         </PaperProvider>
       </KeyboardProvider>

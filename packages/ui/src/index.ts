@@ -30,7 +30,7 @@ export { ListRow } from './layout/ListRow';
 export { Fill, Row } from './layout/Row';
 export { SectionHeader } from './layout/SectionHeader';
 export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
-export { useConfirmation } from './overlays/ConfirmationProvider';
+export { ConfirmationProvider, useConfirmation } from './overlays/ConfirmationProvider';
 export { OptionList } from './overlays/OptionList';
 export { Sheet, SheetProvider } from './overlays/Sheet';
 export { useSnackbar } from './overlays/SnackbarProvider';

@@ -131,6 +131,14 @@ describe('the end of a session', () => {
     expect(await app.readStorage()).toBe('');
   });
 
+  it('closes an open confirmation', async () => {
+    const app = await launchApp({ ...ORDER_RESPONSES, 'GET /auth/me': REVOKED_TOKEN_RESPONSE });
+    await pressButton(/#1 /);
+    await pressButton('Cancel');
+    await app.dropSocket();
+    expect(queryButton('Cancel order')).toBeNull();
+  });
+
   it('follows a removal from the team, noticed when the socket closes', async () => {
     const app = await launchApp({ ...ORDER_RESPONSES, 'GET /auth/me': { member: null } });
     await app.dropSocket();

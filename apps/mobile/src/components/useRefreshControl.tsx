@@ -2,7 +2,11 @@ import { useColors } from '@tendero/ui';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import { useFeedback } from '../hooks/useFeedback';
 import { useIsOffline } from '../offline/connectivity';
+
+const hasError = (result: unknown): result is { error: Error } =>
+  result instanceof Object && 'error' in result && result.error !== null;
 
 /** The spinner follows the user's pull only, not refetches in the background. */
 export const useRefreshControl = (
@@ -10,12 +14,15 @@ export const useRefreshControl = (
 ): ReactElement<RefreshControlProps> | undefined => {
   const colors = useColors();
   const isOffline = useIsOffline();
+  const { showError } = useFeedback();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!refetch) return undefined;
 
-  const handleRefresh = () => {
+  const handleRefresh = async () => {
     setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
+    const failure = [await refetch()].flat().find(hasError);
+    setIsRefreshing(false);
+    if (failure) showError(failure.error);
   };
 
   return (

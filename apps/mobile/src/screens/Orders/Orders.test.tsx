@@ -113,6 +113,13 @@ describe('Orders', () => {
     expect(getTexts(/Rosa|Hugo/)).toEqual(['Rosa', 'Hugo']);
   });
 
+  it('reports a pull that fails', async () => {
+    const { server } = await launchApp({ 'GET /orders': buildPage([buildOrder()]) });
+    server.setResponses({ 'GET /orders': buildErrorResponse(500, 'server_error') });
+    await pullToRefresh();
+    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+
   it('refreshes on a pull', async () => {
     const { server } = await launchApp();
     server.setResponses({ 'GET /orders': buildPage([buildOrder()]) });
