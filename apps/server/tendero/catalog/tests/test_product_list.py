@@ -38,6 +38,12 @@ def test_search_finds_a_product_by_any_form_of_its_name_or_by_barcode(owner_clie
     assert list_names(owner_client, search=search) == ["Café molido"]
 
 
+def test_search_with_a_typographic_apostrophe_finds_an_ascii_one(owner_client):
+    create_product(owner_client, name="Lay's chips")
+
+    assert list_names(owner_client, search="Lay\u2019s") == ["Lay's chips"]
+
+
 @pytest.mark.parametrize("search", ["%", "_", "\\", "cola light"])
 def test_search_needs_a_literal_match_of_every_term(owner_client, product, search):
     assert list_names(owner_client, search=search) == []

@@ -23,6 +23,12 @@ def test_row_with_an_unknown_id_matches_by_name(owner_client, business):
     assert get_nonzero_counts(preview_csv(owner_client, "Tendero ID,Name", f"{uuid4()},Tea")) == {"unchanged": 1}
 
 
+def test_name_with_another_apostrophe_matches(owner_client, business):
+    ProductFactory(business=business, name="Lay\u2019s")
+
+    assert get_nonzero_counts(preview_csv(owner_client, "Name", "Lay's")) == {"unchanged": 1}
+
+
 def test_product_of_another_business_does_not_match(owner_client):
     product = ProductFactory(name="Tea")
 
