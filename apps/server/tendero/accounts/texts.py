@@ -57,7 +57,6 @@ ENGLISH_AND_SPANISH_TEXTS = {
         "Estos pedidos siguen pendientes. Abre la app Tendero para atenderlos.",
     ),
     "pending": ("Pending", "Pendiente"),
-    "counter_sale": ("Counter sale", "Venta en mostrador"),
     "unlisted_orders": ("and {order_count} more", "y {order_count} más"),
     "pending_orders_note": (
         "To stop these emails, turn them off in your profile in the app.",

@@ -11,7 +11,7 @@ from django.template.loader import render_to_string
 from django.urls import reverse
 from django.utils.http import urlsafe_base64_encode
 
-from tendero.accounts.models import Account, EmailKind, OutgoingEmail
+from tendero.accounts.models import Account, EmailKind, Member, OutgoingEmail, Permission
 from tendero.accounts.services.sessions import find_active_member
 from tendero.accounts.texts import get_texts
 
@@ -31,7 +31,7 @@ class EmailContent:
 
 
 def build_message(email: OutgoingEmail) -> EmailMultiAlternatives | None:
-    """Return None if the account was disabled or left the business after `email` was queued."""
+    """Return None if the account was disabled or lost access to the content after `email` was queued."""
     account = email.account
     texts = get_texts(account.language)
     content = _build_content(email, texts) if account.is_active else None
@@ -79,8 +79,8 @@ def _build_password_content(email: OutgoingEmail, texts: dict[str, str]) -> Emai
 
 
 def _build_welcome_content(email: OutgoingEmail, texts: dict[str, str]) -> EmailContent | None:
-    member = find_active_member(email.account)
-    if member is None or str(member.business_id) != email.context["business_id"]:
+    member = _find_recipient_member(email)
+    if member is None:
         return None
     return EmailContent(
         subject=texts["welcome_subject"].format(business_name=member.business.name),
@@ -91,17 +91,24 @@ def _build_welcome_content(email: OutgoingEmail, texts: dict[str, str]) -> Email
 
 
 def _build_pending_orders_content(email: OutgoingEmail, texts: dict[str, str]) -> EmailContent | None:
-    if find_active_member(email.account) is None:
+    member = _find_recipient_member(email)
+    if member is None or not member.has_any_permission(Permission.ORDERS):
         return None
     order_count, orders = email.context["order_count"], email.context["orders"]
     unlisted_count = order_count - len(orders)
     plural_form = "one" if order_count == 1 else "other"
     return EmailContent(
         subject=texts[f"pending_orders_subject_{plural_form}"].format(
-            order_count=order_count, business_name=email.context["business_name"]
+            order_count=order_count, business_name=member.business.name
         ),
         body=texts[f"pending_orders_body_{plural_form}"],
         note=texts["pending_orders_note"],
         orders=orders,
         unlisted_orders_label=texts["unlisted_orders"].format(order_count=unlisted_count) if unlisted_count else "",
     )
+
+
+def _find_recipient_member(email: OutgoingEmail) -> Member | None:
+    """Return the account's active membership if it is in the business that queued `email`."""
+    member = find_active_member(email.account)
+    return member if member is not None and str(member.business_id) == email.context["business_id"] else None

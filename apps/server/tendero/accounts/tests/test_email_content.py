@@ -4,7 +4,7 @@ from tendero.accounts.models import EmailKind
 from tendero.accounts.services.accounts import set_account_enabled
 from tendero.accounts.services.businesses import regenerate_invite_code
 from tendero.accounts.services.emails import queue_email
-from tendero.accounts.services.members import add_member, remove_member
+from tendero.accounts.services.members import add_member, remove_member, update_member
 from tendero.testing.emails import send_queued_emails
 from tendero.testing.factories import AccountFactory, BusinessFactory, MemberFactory
 
@@ -17,7 +17,7 @@ def add_new_member(business, **account_values):
 
 def queue_reminder(member, order_count=1, customer_name="Lucía Paredes"):
     orders = [{"number": 1048, "customer_name": customer_name}]
-    context = {"business_name": "La Esquina", "order_count": order_count, "orders": orders}
+    context = {"business_id": str(member.business_id), "order_count": order_count, "orders": orders}
     queue_email(account=member.account, kind=EmailKind.PENDING_ORDERS, context=context)
 
 
@@ -112,7 +112,8 @@ def test_name_is_unchanged_in_plain_text():
     ],
 )
 def test_reminder_subject_counts_the_orders(language, order_count, expected_subject):
-    queue_reminder(MemberFactory(account__language=language), order_count)
+    member = MemberFactory(account__language=language, business__name="La Esquina", permissions=["orders"])
+    queue_reminder(member, order_count)
 
     [message] = send_queued_emails()
 
@@ -129,8 +130,25 @@ def test_reminder_lists_its_orders_and_counts_the_rest(owner, expected_text):
 
 
 def test_removed_member_gets_no_reminder(business):
-    member = MemberFactory(business=business)
+    member = MemberFactory(business=business, permissions=["orders"])
     queue_reminder(member)
     remove_member(business=business, member_id=member.id)
+
+    assert send_queued_emails() == []
+
+
+def test_member_who_moved_gets_no_reminder_of_the_previous_business(business):
+    member = MemberFactory(business=business, permissions=["orders"])
+    queue_reminder(member)
+    remove_member(business=business, member_id=member.id)
+    MemberFactory(account=member.account, permissions=["orders"])
+
+    assert send_queued_emails() == []
+
+
+def test_member_who_lost_the_orders_permission_gets_no_reminder(business):
+    member = MemberFactory(business=business, permissions=["orders"])
+    queue_reminder(member)
+    update_member(business=business, member_id=member.id, permissions=["stock"])
 
     assert send_queued_emails() == []

@@ -39,11 +39,10 @@ def _claim_overdue_orders() -> list[Order]:
 
 def _queue_business_reminders(business: Business, orders: list[Order]) -> None:
     context = {
-        "business_name": business.name,
+        "business_id": str(business.id),
         "order_count": len(orders),
         "orders": [
-            {"number": order.number, "customer_name": order.customer.full_name if order.customer else ""}
-            for order in orders[:MAX_LISTED_ORDER_COUNT]
+            {"number": order.number, "customer_name": order.customer_name} for order in orders[:MAX_LISTED_ORDER_COUNT]
         ],
     }
     for member in get_active_members(business).filter(account__is_active=True):

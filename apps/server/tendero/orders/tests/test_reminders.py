@@ -31,7 +31,7 @@ def test_owner_is_reminded_of_an_order_pending_for_15_minutes(business, owner, c
 
     assert email.account == owner.account
     assert email.context == {
-        "business_name": business.name,
+        "business_id": str(business.id),
         "order_count": 1,
         "orders": [{"number": 1, "customer_name": customer.full_name}],
     }

@@ -39,7 +39,7 @@
               {% for order in content.orders %}
                 <tr>
                   <td style="padding: 12px 0; border-bottom: 1px solid #E1E6EB;">
-                    <div style="font-weight: 600;">{{ order.customer_name|default:texts.counter_sale }}</div>
+                    <div style="font-weight: 600;">{{ order.customer_name }}</div>
                     <div style="color: #526879; font-size: 14px; line-height: 20px;">#{{ order.number }}</div>
                   </td>
                   <td align="right" width="88" style="border-bottom: 1px solid #E1E6EB;">
