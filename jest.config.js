@@ -39,6 +39,8 @@ const createProject = (platform) => ({
 /** @type {import('jest').Config} */
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Jest's default is a single worker on a 2-core machine.
+  maxWorkers: 2,
   // With a cold cache, a file's first test also transforms the modules that React Native loads lazily.
   testTimeout: 180_000,
 };

@@ -33,6 +33,12 @@ const openReports = async (responses: CannedResponses = {}, member = buildOwner(
 
 const getFigureLine = (label: string) => screen.getByText(label).parent;
 
+/** The chart draws its bars only once it has a width. */
+const layOutChart = async () => {
+  const measuredViews = screen.getByRole('img', { name: /^Daily sales/ }).queryAll(({ props }) => 'onLayout' in props);
+  for (const view of measuredViews) await fireEvent(view, 'layout', { nativeEvent: { layout: { width: 300 } } });
+};
+
 describe('sales', () => {
   const report = buildSalesReport({
     total_sales: '150.00',
@@ -71,9 +77,8 @@ describe('sales', () => {
 
   it('show the figure of a tapped bar', async () => {
     await openReports({ 'GET /reports/sales': report });
-    const bar = screen.getByTestId('2026-03-31', { includeHiddenElements: true });
-    await fireEvent(bar, 'layout', { nativeEvent: { layout: { width: 300 } } });
-    await pressElement(bar);
+    await layOutChart();
+    await pressElement(screen.getByTestId('2026-03-31', { includeHiddenElements: true }));
     expect(screen.getByText('Tue, Mar 31 · $40.00')).toBeOnTheScreen();
   });
 
