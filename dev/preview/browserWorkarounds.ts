@@ -10,5 +10,5 @@ const addStyleRules = (textContent: string): void =>
 addStyleRules('input, textarea { outline: none; } * { scrollbar-width: none; }');
 
 // A covered screen keeps its layout on a phone. Under `display: none`, FlashList measures each row as 0 px high, so it
-// mounts all of them and loads every page.
-addStyleRules('#root div[hidden] { display: flex !important; visibility: hidden; }');
+// mounts all of them and loads every page. The screen's card stays invisible by its own style.
+addStyleRules('[style="display: none;"]:has(> [style*="visibility: hidden"]) { display: flex !important; }');
