@@ -9,11 +9,11 @@ export { expect };
 
 /** Points the app at the test server, and fails the test on an uncaught error in the app. */
 const provideAppPage = async (page: Page, provide: (page: Page) => Promise<void>) => {
-  const pageErrors: Error[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
+  const errorStacks: string[] = [];
+  page.on('pageerror', (error) => errorStacks.push(error.stack ?? error.message));
   await page.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), API_URL);
   await provide(page);
-  expect(pageErrors).toEqual([]);
+  expect(errorStacks).toEqual([]);
 };
 
 interface Fixtures {

@@ -13,6 +13,19 @@ export const submitSignIn = async (page: Page, { email, password }: Login) => {
 export const answerDialog = (page: Page, answer: string) =>
   page.getByRole('alertdialog').getByRole('button', { name: answer, exact: true }).click();
 
+const isOpaque = (element: Element): boolean => {
+  let ancestor: Element | null = element;
+  while (ancestor && getComputedStyle(ancestor).opacity === '1') ancestor = ancestor.parentElement;
+  return ancestor === null;
+};
+
+/** The action menu ignores taps until it has faded in. */
+export const chooseMenuAction = async (page: Page, actionName: string) => {
+  const menu = getButton(page, 'Cancel').locator('..');
+  await expect.poll(() => menu.evaluate(isOpaque)).toBe(true);
+  await menu.getByRole('button', { name: actionName, exact: true }).click();
+};
+
 export const openAppAtTab = async (page: Page, session: object, tabName: string) => {
   await openApp(page, session);
   await openTab(page, tabName);
