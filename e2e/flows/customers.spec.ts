@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { expectDeviceRecord } from '../support/device';
-import { expect, getButton, getHeading, getLabeledGroup, getText, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getHeading,
+  getLabeledGroup,
+  getText,
+  openConnectedApp,
+  openTab,
+  test,
+} from '../support/fixtures';
 import { getOrderRow, getOrderRows, openAppAtTab } from '../support/steps';
 
 const getCustomerRows = (page: Page) => page.getByRole('button', { name: / · / });
@@ -18,6 +27,18 @@ test('customers are found by name, ID number, phone or city', async ({ page, sto
     await expect(getCustomerRows(page)).toHaveText([expectedName]);
     await getButton(page, 'Clear search').click();
   }
+});
+
+test('a customer who joins while the app is open shows on returning to Customers', async ({ page, store }) => {
+  await openConnectedApp(page, store.session);
+  await openTab(page, 'Customers');
+  await expect(getHeading(page, 'Customers appear when they join with your invitation code')).toBeVisible();
+  await openTab(page, 'More');
+
+  await store.addCustomer();
+  await openTab(page, 'Customers');
+
+  await expect(getCustomerRows(page)).toHaveText([/José Muñoz/]);
 });
 
 test("a customer's detail shows every profile field", async ({ page, store }) => {

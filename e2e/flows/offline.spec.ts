@@ -76,6 +76,17 @@ test('an order opened earlier is read-only offline', async ({ page, store }) => 
   await expect(getButton(page, 'Cancel')).toBeDisabled();
 });
 
+test('an order in transit has its address offline without having been opened', async ({ page, store }) => {
+  await store.changeOrderStatus(await store.addOrder(1, { delivery_address: 'Calle Larga 7' }), 'in_transit');
+  await openApp(page, store.session);
+  await waitUntilStored(page, 'Calle Larga 7');
+
+  await page.context().setOffline(true);
+  await getOrderRow(page, 1).click();
+
+  await expect(getText(page, 'Calle Larga 7')).toBeVisible();
+});
+
 test('status chips filter the saved orders offline', async ({ page, store }) => {
   await store.addOrder();
   await store.changeOrderStatus(await store.addOrder(), 'in_transit');

@@ -16,7 +16,9 @@ test('a wrong password is refused and the email stays in its field', async ({ pa
 
 test('too many failed sign-ins say how long to wait', async ({ page, store }) => {
   const wrongLogin = { ...store.login, password: 'not the password' };
-  await Promise.allSettled(Array.from({ length: MAX_FAILED_SIGN_IN_COUNT }, () => createSession(wrongLogin)));
+  for (let index = 0; index < MAX_FAILED_SIGN_IN_COUNT; index += 1) {
+    await expect(createSession(wrongLogin)).rejects.toThrow('401');
+  }
   await page.goto('/');
 
   await submitSignIn(page, store.login);
