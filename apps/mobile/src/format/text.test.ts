@@ -6,6 +6,7 @@ describe('matchesSearch', () => {
     ['Café', 'CAFÉ'],
     ['José Muñoz', 'munoz jose'],
     ['José Muñoz', '  jos   mu '],
+    ["Lay's chips", 'Lay’s'],
     ['José Muñoz', ''],
   ])('finds %j with %j', (text, search) => {
     expect(matchesSearch(text, search)).toBe(true);

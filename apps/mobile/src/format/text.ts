@@ -1,6 +1,8 @@
-/** Removes case, accents and extra whitespace, as the server does for search and sorting. */
+/** Folds case, accents, typographic quotes and whitespace, as the server does for search and sorting. */
 const normalizeText = (text: string): string =>
   text
+    .replace(/[´‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()

@@ -41,7 +41,7 @@ export const useReorderCategories = () => {
     // Mutations that share a scope run one after another, so the last move wins.
     scope: { id: 'reorderCategories' },
     onSuccess: (categories) => void queryClient.setQueryData(categoryKeys.all, categories),
-    // The server refuses an order that lacks a category added by another member.
+    // The server refuses an order that has a category deleted by another member.
     onError: () => void queryClient.invalidateQueries({ queryKey: categoryKeys.all }),
   });
 };

@@ -19,7 +19,7 @@ export const customerKeys = {
   summary: ['customers', 'summary'],
 };
 
-const removePunctuation = (text: string): string => text.replace(/[-+.,()'/]/g, '').replace(/(\d)\s+(?=\d)/g, '$1');
+const removePunctuation = (text: string): string => text.replace(/[-+.,()'´‘’/]/g, '').replace(/(\d)\s+(?=\d)/g, '$1');
 
 /** Approximates the server's search, for offline use. A national phone number usually starts with 0. */
 const matchesCustomer = (customer: Customer, search: string): boolean => {

@@ -184,12 +184,12 @@ describe('Categories', () => {
     expect(getCategoryNames()).toEqual(['Snacks', 'Drinks']);
   });
 
-  it('reloads when a reorder is refused because another member added a category', async () => {
+  it('reloads when a reorder is refused because another member deleted a category', async () => {
     const { server } = await openCategories({ 'POST /categories/reorder': buildErrorResponse(400, 'invalid') });
-    server.setResponses({ 'GET /categories': [drinks, snacks, buildCategory({ name: 'Dairy' })] });
+    server.setResponses({ 'GET /categories': [drinks] });
     await pressButton(/Drinks/);
     await chooseMenuAction('Move down');
-    expect(getCategoryNames()).toEqual(['Drinks', 'Snacks', 'Dairy']);
+    expect(getCategoryNames()).toEqual(['Drinks']);
   });
 
   it('explains why a category with products cannot be deleted', async () => {
