@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Product } from '@tendero/api';
 import { Button, Card, Icon, ListRow, radius, spacing, Text, useColors } from '@tendero/ui';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,8 @@ export const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>) => 
   const { t } = useTranslation();
   const colors = useColors();
   const isSale = route.params.purpose === 'addToSale';
-  const { sheet, setSheet, lastAddedProduct, ...handlers } = useBarcodeHandler(route.params.purpose);
+  const isFocused = useIsFocused();
+  const { sheet, openSheet, closeSheet, lastAddedProduct, ...handlers } = useBarcodeHandler(route.params.purpose);
 
   const footer = (
     <>
@@ -43,7 +45,7 @@ export const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>) => 
           variant="outlined"
           icon="keyboard-outline"
           label={t('scanner.typeCode')}
-          onPress={() => setSheet({ type: 'manualEntry' })}
+          onPress={() => openSheet({ type: 'manualEntry' })}
           style={styles.button}
         />
         {isSale && <Button label={t('common.done')} onPress={navigation.goBack} style={styles.button} />}
@@ -69,13 +71,14 @@ export const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>) => 
         </View>
         {lastAddedProduct && <AddedProductCard product={lastAddedProduct} />}
       </CameraLayout>
-      {sheet && (
+      {sheet && isFocused && (
         <ScannerSheets
-          key={sheet.type}
+          key={sheet.id}
           sheet={sheet}
           onBarcode={handlers.handleBarcode}
           onProduct={handlers.handleProduct}
-          onClose={() => setSheet(undefined)}
+          onCreateProduct={handlers.handleCreateProduct}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Product } from '@tendero/api';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useSheetQueue } from './useSheetQueue';
 import { useAdapters } from '../../device/adapters';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScanPurpose, ScreenProps } from '../../navigation/routes';
@@ -11,13 +12,6 @@ import { useCart } from '../Sale/CartProvider';
 /** The camera reports a code on every frame, so it counts again only after it was out of view this long. */
 const REPEAT_INTERVAL_MS = 1200;
 
-export type ScannerSheet =
-  | { type: 'manualEntry' }
-  | { type: 'unknownBarcode'; barcode: string }
-  | { type: 'productChoice'; products: Product[] }
-  | { type: 'inactiveProduct'; product: Product }
-  | { type: 'adjustStock'; product: Product };
-
 /** Decides what a scanned or typed barcode does for `purpose`. */
 export const useBarcodeHandler = (purpose: ScanPurpose) => {
   const navigation = useNavigation<ScreenProps<'Scanner'>['navigation']>();
@@ -25,22 +19,22 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
   const { showError } = useFeedback();
   const { dispatch } = useCart();
   const findProducts = useFindProductsByBarcode();
-  const [sheet, setSheet] = useState<ScannerSheet>();
+  const { sheet, openSheet, closeSheet } = useSheetQueue();
   const [lastAddedProduct, setLastAddedProduct] = useState<Product>();
   const lastSeenTimes = useRef(new Map<string, number>());
   const unknownBarcode = useRef<string>(null);
 
   const addToSale = (product: Product): void => {
-    if (!product.active) return setSheet({ type: 'inactiveProduct', product });
+    if (!product.active) return openSheet({ type: 'inactiveProduct', product });
     dispatch({ type: 'step', product, step: 1 });
     dispatch({ type: 'setReviewing', isReviewing: true });
     setLastAddedProduct(product);
   };
 
   const handleProduct = (product: Product): void => {
-    setSheet(undefined);
+    closeSheet();
     if (purpose === 'addToSale') addToSale(product);
-    if (purpose === 'adjustStock') setSheet({ type: 'adjustStock', product });
+    if (purpose === 'adjustStock') openSheet({ type: 'adjustStock', product });
     if (purpose === 'openProduct' && navigation.isFocused())
       navigation.replace('ProductForm', { productId: product.id });
   };
@@ -49,9 +43,9 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
     const activeMatches = matches.filter((match) => match.active);
     const products = purpose === 'addToSale' && activeMatches.length > 0 ? activeMatches : matches;
     const [firstProduct] = products;
-    unknownBarcode.current = firstProduct ? null : barcode;
-    if (!firstProduct) setSheet({ type: 'unknownBarcode', barcode });
-    else if (products.length > 1) setSheet({ type: 'productChoice', products });
+    closeSheet();
+    if (!firstProduct) openSheet({ type: 'unknownBarcode', barcode });
+    else if (products.length > 1) openSheet({ type: 'productChoice', products });
     else handleProduct(firstProduct);
   };
 
@@ -67,6 +61,12 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
     if (!isRepeat && !sheet) void handleBarcode(barcode);
   };
 
+  const handleCreateProduct = (barcode: string): void => {
+    closeSheet();
+    unknownBarcode.current = barcode;
+    navigation.navigate('ProductForm', { scannedBarcode: barcode });
+  };
+
   // The scanner regains focus after the form of an unknown barcode, whose product belongs in the sale.
   const addCreatedProduct = useEffectEvent(async () => {
     const barcode = unknownBarcode.current;
@@ -77,5 +77,14 @@ export const useBarcodeHandler = (purpose: ScanPurpose) => {
   });
   useEffect(() => navigation.addListener('focus', () => void addCreatedProduct()), [navigation]);
 
-  return { sheet, setSheet, lastAddedProduct, handleCameraScan, handleBarcode, handleProduct };
+  return {
+    sheet,
+    openSheet,
+    closeSheet,
+    lastAddedProduct,
+    handleCameraScan,
+    handleBarcode,
+    handleProduct,
+    handleCreateProduct,
+  };
 };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Product } from '@tendero/api';
 import { Button, Card } from '@tendero/ui';
 import { FormikProvider } from 'formik';
@@ -15,7 +14,7 @@ import { useIsOffline } from '../../../offline/connectivity';
 import { ProductRow } from '../../Catalog/components/ProductRow';
 import { MAX_BARCODE_LENGTH } from '../../ProductForm/productValues';
 import { AdjustStockSheet } from '../../Stock/components/AdjustStockSheet';
-import type { ScannerSheet } from '../useBarcodeHandler';
+import type { ScannerSheet } from '../useSheetQueue';
 
 const ManualEntryForm = ({ onSubmit }: { onSubmit: (barcode: string) => Promise<void> }) => {
   const { t } = useTranslation();
@@ -42,20 +41,19 @@ const ManualEntryForm = ({ onSubmit }: { onSubmit: (barcode: string) => Promise<
   );
 };
 
-const UnknownBarcodeSheet = ({ barcode, onClose }: { barcode: string; onClose: () => void }) => {
+interface UnknownBarcodeSheetProps {
+  barcode: string;
+  onCreate: () => void;
+  onClose: () => void;
+}
+
+const UnknownBarcodeSheet = ({ barcode, onCreate, onClose }: UnknownBarcodeSheetProps) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canCreate = useHasPermission('catalog');
   const subtitle = t(useIsOffline() ? 'scanner.unknownOfflineMessage' : 'scanner.unknownMessage', { barcode });
-
-  const handleCreatePress = () => {
-    onClose();
-    navigation.navigate('ProductForm', { scannedBarcode: barcode });
-  };
-
   return (
     <TitledSheet title={t('scanner.unknownTitle')} subtitle={subtitle} onClose={onClose}>
-      {canCreate && <WriteButton icon="plus" label={t('scanner.createProduct')} onPress={handleCreatePress} />}
+      {canCreate && <WriteButton icon="plus" label={t('scanner.createProduct')} onPress={onCreate} />}
       <Button variant="outlined" label={t('scanner.scanAgain')} onPress={onClose} />
     </TitledSheet>
   );
@@ -65,10 +63,11 @@ interface ScannerSheetsProps {
   sheet: ScannerSheet;
   onBarcode: (barcode: string) => Promise<void>;
   onProduct: (product: Product) => void;
+  onCreateProduct: (barcode: string) => void;
   onClose: () => void;
 }
 
-export const ScannerSheets = ({ sheet, onBarcode, onProduct, onClose }: ScannerSheetsProps) => {
+export const ScannerSheets = ({ sheet, onBarcode, onProduct, onCreateProduct, onClose }: ScannerSheetsProps) => {
   const { t } = useTranslation();
   switch (sheet.type) {
     case 'manualEntry':
@@ -78,7 +77,13 @@ export const ScannerSheets = ({ sheet, onBarcode, onProduct, onClose }: ScannerS
         </TitledSheet>
       );
     case 'unknownBarcode':
-      return <UnknownBarcodeSheet barcode={sheet.barcode} onClose={onClose} />;
+      return (
+        <UnknownBarcodeSheet
+          barcode={sheet.barcode}
+          onCreate={() => onCreateProduct(sheet.barcode)}
+          onClose={onClose}
+        />
+      );
     case 'productChoice':
       return (
         <TitledSheet title={t('scanner.choiceTitle')} subtitle={t('scanner.choiceMessage')} onClose={onClose}>
