@@ -25,10 +25,11 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
   const { formatNumber } = useFormats();
   const updateImport = useUpdateImport(preview.id);
   const confirmImport = useConfirmImport();
-  const { counts, number_question: numberQuestion } = preview;
+  const { counts, mapping, number_question: numberQuestion } = preview;
   const appliedCount = counts.new + counts.changed;
   const rowCount = appliedCount + counts.unchanged + counts.skipped + counts.error;
-  const needsNameColumn = preview.mapping.name === null && preview.mapping.id === null;
+  const matchesByBarcode = mapping.barcode !== null && counts.changed + counts.unchanged > 0;
+  const needsNameColumn = mapping.name === null && mapping.id === null && !matchesByBarcode;
   const newCategoryCount = preview.new_category_names.length;
   const confirmLabel = appliedCount > 0 ? t('import.confirm', { count: appliedCount }) : t('import.nothingToImport');
 
@@ -78,12 +79,10 @@ export const PreviewStep = ({ preview, onPreviewChange, onConfirmed, onRestart }
             },
           ]}
         />
-        {preview.mapping.stock !== null && (
-          <Notice tone="primary" icon="information-outline" message={t('import.stockNote')} />
-        )}
+        {mapping.stock !== null && <Notice tone="primary" icon="information-outline" message={t('import.stockNote')} />}
         {needsNameColumn && <Notice tone="warning" icon="help-circle-outline" message={t('import.chooseColumns')} />}
         {!numberQuestion && !needsNameColumn && <ProblemSummary preview={preview} />}
-        <ColumnMapping preview={preview} onChange={(mapping) => changeOptions({ mapping })} />
+        <ColumnMapping preview={preview} onChange={(change) => changeOptions({ mapping: change })} />
         <SampleRows rows={preview.sample_rows} />
       </ScrollingContent>
       <Footer>
