@@ -36,7 +36,7 @@ export { Sheet, SheetProvider } from './overlays/Sheet';
 export { useSnackbar } from './overlays/SnackbarProvider';
 export { useActionMenu } from './overlays/useActionMenu';
 export { type Tone, tones } from './theme/colors';
-export { radius, spacing } from './theme/dimensions';
+export { CARET_CLEARANCE, radius, spacing } from './theme/dimensions';
 export { useColors } from './theme/paperTheme';
 export { useThemeFonts } from './theme/typography';
 export { UiProvider } from './UiProvider';

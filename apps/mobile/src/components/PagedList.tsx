@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
+  CARET_CLEARANCE,
   FLOATING_BUTTON_CLEARANCE,
   SecondaryText,
   SectionHeader,
@@ -20,8 +21,7 @@ import { useRefreshControl } from './useRefreshControl';
 import { useIsOffline } from '../offline/connectivity';
 import type { IdentifiedRow, PagedRows } from '../queries/pagedRows';
 
-const SCROLLED_OFFSET = 48;
-const CARET_CLEARANCE = 48;
+const MAX_TOP_OFFSET = 48;
 
 interface PagedListProps<Row> {
   list: PagedRows<Row>;
@@ -68,7 +68,7 @@ export const PagedList = <Row extends IdentifiedRow>(props: PagedListProps<Row>)
   // At the top, a new row must push the others down. This call makes FlashList skip its next offset correction, which
   // runs in a layout effect. Toggling maintainVisibleContentPosition instead leaves iOS with a stale anchor.
   useInsertionEffect(() => {
-    const isAtTop = (flashList.current?.getAbsoluteLastScrollOffset() ?? 0) <= SCROLLED_OFFSET;
+    const isAtTop = (flashList.current?.getAbsoluteLastScrollOffset() ?? 0) <= MAX_TOP_OFFSET;
     if (isAnchored && isAtTop) flashList.current?.prepareForLayoutAnimationRender();
   }, [isAnchored, list.rows]);
 

@@ -10,14 +10,12 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
-export const SegmentedControl = <Value extends string>(props: SegmentedControlProps<Value>) => {
-  const { options, value, onChange, isDisabled } = props;
+export const SegmentedControl = <Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) => {
   const colors = useColors();
   return (
-    <View role="radiogroup" style={[styles.control, isDisabled && styles.disabled, { borderColor: colors.outline }]}>
+    <View role="radiogroup" style={[styles.control, { borderColor: colors.outline }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const labelColor = isSelected ? 'onPrimary' : 'onSurface';
@@ -26,7 +24,6 @@ export const SegmentedControl = <Value extends string>(props: SegmentedControlPr
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
@@ -43,7 +40,6 @@ export const SegmentedControl = <Value extends string>(props: SegmentedControlPr
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
-  disabled: { opacity: 0.6 },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -14,21 +14,19 @@ interface SelectFieldProps {
   icon?: IconName;
   error?: string;
   isActive?: boolean;
-  isDisabled?: boolean;
 }
 
 /** Looks like a TextField and opens a picker. */
-export const SelectField = ({ label, value, onPress, icon, error, isActive, isDisabled }: SelectFieldProps) => {
+export const SelectField = ({ label, value, onPress, icon, error, isActive }: SelectFieldProps) => {
   const colors = useColors();
   return (
     <View>
       <Touchable
         aria-label={`${label}: ${value}`}
-        disabled={isDisabled}
         onPress={onPress}
         style={[
           styles.field,
-          { borderColor: isDisabled ? colors.outlineVariant : colors.outline },
+          { borderColor: colors.outline },
           isActive && { borderColor: colors.primary, borderWidth: 2 },
         ]}
       >
@@ -40,9 +38,7 @@ export const SelectField = ({ label, value, onPress, icon, error, isActive, isDi
         >
           {label}
         </Text>
-        <Text color={isDisabled ? 'onSurfaceVariant' : 'onSurface'} numberOfLines={2}>
-          {value}
-        </Text>
+        <Text numberOfLines={2}>{value}</Text>
         {icon && <Icon name={icon} color="onSurfaceVariant" />}
       </Touchable>
       <FieldError message={error} />

@@ -4,10 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Footer } from './Footer';
-import { spacing } from '../theme/dimensions';
-
-/** Leaves room under the caret for the rest of its field and an error message. */
-const CARET_CLEARANCE = 48;
+import { CARET_CLEARANCE, spacing } from '../theme/dimensions';
 
 /** Scrolls `children`, and keeps the focused field and `footer` above the keyboard. */
 export const FormLayout = ({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) => {

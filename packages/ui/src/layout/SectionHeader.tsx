@@ -4,7 +4,7 @@ import { Row } from './Row';
 import { SecondaryText } from '../content/Text';
 import { spacing } from '../theme/dimensions';
 
-export const SectionHeader = ({ title, detail }: { title: string; detail?: string | number }) => (
+export const SectionHeader = ({ title, detail }: { title: string; detail?: number }) => (
   <Row isSpread style={styles.header}>
     <SecondaryText role="heading" weight="semibold">
       {title}

@@ -21,7 +21,7 @@ type OpenConfirmation = Confirmation & { onAnswer: (isConfirmed: boolean) => voi
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
 const ConfirmationContext = createContext<RequestConfirmation>(() => {
-  throw new Error('useConfirmation requires a UiProvider ancestor');
+  throw new Error('useConfirmation requires a ConfirmationProvider ancestor');
 });
 
 export const useConfirmation = (): RequestConfirmation => use(ConfirmationContext);

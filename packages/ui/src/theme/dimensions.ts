@@ -7,4 +7,6 @@ export const ROW_MIN_HEIGHT = 72;
 export const FIELD_HEIGHT = 50;
 /** The space above a field's outline, which its floating label overlaps. */
 export const FIELD_LABEL_OFFSET = 6;
+/** Leaves room under the caret for the rest of its field and an error message. */
+export const CARET_CLEARANCE = 48;
 export const FLOATING_SHADOW = '0 4px 12px rgba(6, 14, 20, 0.28)';
