@@ -11,6 +11,7 @@ from tendero.catalog.barcodes import normalize_barcode
 from tendero.catalog.models import (
     STOCK_ALERT_CONDITION,
     STOCK_STATE_CONDITIONS,
+    Category,
     Product,
     StockMovement,
     StockMovementReason,
@@ -19,6 +20,10 @@ from tendero.catalog.models import (
 from tendero.catalog.restock import SALES_WINDOW_DAYS
 from tendero.core.pagination import PAGE_SIZE, SearchQuerySet
 from tendero.core.text import build_terms_condition, normalize_text
+
+
+def list_categories_with_counts(business: Business) -> QuerySet[Category]:
+    return Category.objects.filter(business=business).annotate(product_count=Count("products")).order_by("sort", "id")
 
 
 def list_products(

@@ -2,7 +2,7 @@ from django.contrib import admin
 from django.urls import include, path
 from django.views.generic import RedirectView
 
-from tendero.core.views import HealthView
+from tendero.core.health import HealthView
 
 urlpatterns = [
     path("", include("tendero.orders.urls")),

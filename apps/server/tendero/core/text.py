@@ -16,7 +16,7 @@ ASCII_QUOTES = str.maketrans(
 
 
 def normalize_text(text: str) -> str:
-    """Return `text` without case, accents, typographic quotes or extra whitespace, for search, sorting and uniqueness."""
+    """Return `text` without case, accents, curly quotes or extra whitespace, for search, sorting and uniqueness."""
     decomposed_text = unicodedata.normalize("NFKD", text.translate(ASCII_QUOTES)).casefold()
     return " ".join("".join(character for character in decomposed_text if not unicodedata.combining(character)).split())
 

@@ -1,6 +1,6 @@
 """One socket's own Redis pub/sub connection.
 
-A channel layer shares one connection and resubscribes silently, so a socket would miss events without noticing.
+A Channels layer would share one connection and resubscribe silently, so a socket could miss events undetected.
 Here a lost connection raises, the socket closes, and the app reconnects and refetches.
 """
 

@@ -57,7 +57,7 @@ def open_export_file(*, member: Member, export: ReportExport) -> "File[bytes]":
         raise NotFound(f"the file of export {export.id} no longer exists") from error
 
 
-def delete_expired_export_files() -> None:
+def purge_expired_exports() -> None:
     with bypass_row_security():
         for export in ReportExport.objects.filter(created_at__lt=timezone.now() - JOB_RETENTION):
             storages["private"].delete(export.file_path)

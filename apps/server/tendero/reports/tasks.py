@@ -2,7 +2,7 @@ from celery import shared_task
 
 from tendero.core.jobs import recover_jobs, run_job
 from tendero.reports.models import ReportExport
-from tendero.reports.services import BUILD_TASK_NAME, delete_expired_export_files, write_export_file
+from tendero.reports.services import BUILD_TASK_NAME, purge_expired_exports, write_export_file
 from tendero.reports.snapshots import use_snapshot
 
 
@@ -20,4 +20,4 @@ def recover_exports() -> None:
 
 @shared_task
 def delete_expired_exports() -> None:
-    delete_expired_export_files()
+    purge_expired_exports()

@@ -11,7 +11,7 @@ from rest_framework.response import Response
 from tendero.accounts.models import Permission
 from tendero.accounts.viewsets import MemberViewSet
 from tendero.core.serializers import validate_body, validate_query
-from tendero.core.views import WORKBOOK_RESPONSE_SCHEMA, build_workbook_response
+from tendero.core.workbook_responses import WORKBOOK_RESPONSE_SCHEMA, build_workbook_response
 from tendero.reports import serializers, services
 from tendero.reports.models import ReportExport
 from tendero.reports.periods import Period

@@ -73,7 +73,7 @@ def perform_import(product_import: ProductImport) -> None:
     _save_outcome(product_import, apply_table(product_import, _parse_table(product_import, table)))
 
 
-def delete_expired_import_files() -> None:
+def purge_expired_imports() -> None:
     """Delete the imports that were last uploaded or confirmed more than JOB_RETENTION ago."""
     with bypass_row_security():
         expired_imports = ProductImport.objects.filter(queued_at__lt=timezone.now() - JOB_RETENTION)

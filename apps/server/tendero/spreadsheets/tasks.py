@@ -2,7 +2,7 @@ from celery import shared_task
 
 from tendero.core.jobs import recover_jobs, run_job
 from tendero.spreadsheets.models import ProductImport
-from tendero.spreadsheets.services import APPLY_TASK_NAME, delete_expired_import_files, perform_import
+from tendero.spreadsheets.services import APPLY_TASK_NAME, perform_import, purge_expired_imports
 
 
 @shared_task
@@ -17,4 +17,4 @@ def recover_imports() -> None:
 
 @shared_task
 def delete_expired_imports() -> None:
-    delete_expired_import_files()
+    purge_expired_imports()

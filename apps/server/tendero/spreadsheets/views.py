@@ -14,7 +14,7 @@ from tendero.accounts.models import Permission
 from tendero.accounts.viewsets import MemberViewSet
 from tendero.core.parsers import BoundedJSONParser
 from tendero.core.serializers import validate_body, validate_query
-from tendero.core.views import WORKBOOK_RESPONSE_SCHEMA, build_workbook_response
+from tendero.core.workbook_responses import WORKBOOK_RESPONSE_SCHEMA, build_workbook_response
 from tendero.spreadsheets import serializers, services
 from tendero.spreadsheets.exporting import build_product_workbook
 from tendero.spreadsheets.models import ProductImport

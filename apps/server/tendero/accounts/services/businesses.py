@@ -1,5 +1,5 @@
 from tendero.accounts.models import Business, Role, generate_invite_code
-from tendero.accounts.services.members import add_member, get_active_members
+from tendero.accounts.services.members import add_member, list_active_members
 from tendero.core.events import publish_access_change
 from tendero.core.tenancy import bypass_row_security, use_tenant
 
@@ -26,7 +26,7 @@ def update_business(*, business: Business, name: str, currency: str, country: st
     business.timezone = timezone
     business.full_clean()
     business.save(update_fields=["name", "currency", "country", "timezone"])
-    for member in get_active_members(business):
+    for member in list_active_members(business):
         publish_access_change(member.account_id)
     return business
 

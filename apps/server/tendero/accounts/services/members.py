@@ -13,7 +13,7 @@ from tendero.core.events import publish_access_change
 from tendero.core.locks import acquire_lock
 
 
-def get_active_members(business: Business) -> QuerySet[Member]:
+def list_active_members(business: Business) -> QuerySet[Member]:
     return Member.objects.filter(business=business, active=True).select_related("account")
 
 
@@ -66,10 +66,10 @@ def _lock_unlinked_account(business: Business, email: str) -> Account:
 def _lock_member(business: Business, member_id: UUID) -> Member:
     """Lock the whole team, because the last-owner rule spans its rows."""
     acquire_lock("team", business.id)
-    return get_object_or_404(get_active_members(business), id=member_id)
+    return get_object_or_404(list_active_members(business), id=member_id)
 
 
 def _check_not_last_owner(member: Member) -> None:
-    other_owners = get_active_members(member.business).filter(role=Role.OWNER, account__is_active=True)
+    other_owners = list_active_members(member.business).filter(role=Role.OWNER, account__is_active=True)
     if member.is_owner and not other_owners.exclude(id=member.id).exists():
         raise ConflictError(ErrorCode.LAST_OWNER, f"{member.display_name} is the last active owner of the business")

@@ -24,7 +24,7 @@ class TeamViewSet(MemberViewSet):
 
     @extend_schema(responses=MemberSerializer(many=True))
     def list(self, request: Request) -> Response:
-        team = members.get_active_members(self.business).order_by("role", "display_name", "id")
+        team = members.list_active_members(self.business).order_by("role", "display_name", "id")
         return Response(MemberSerializer(team, many=True).data)
 
     @extend_schema(request=NewMemberSerializer, responses={201: MemberSerializer})
@@ -34,7 +34,7 @@ class TeamViewSet(MemberViewSet):
 
     @extend_schema(responses=MemberSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        return Response(MemberSerializer(get_object_or_404(members.get_active_members(self.business), id=pk)).data)
+        return Response(MemberSerializer(get_object_or_404(members.list_active_members(self.business), id=pk)).data)
 
     @extend_schema(request=MemberChangeSerializer, responses=MemberSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Count, Max, QuerySet
+from django.db.models import Max, QuerySet
 from django.shortcuts import get_object_or_404
 
 from tendero.accounts.models import Business
@@ -9,10 +9,6 @@ from tendero.catalog.models import Category
 from tendero.core.errors import ConflictError, ErrorCode, FieldError
 from tendero.core.locks import acquire_lock
 from tendero.core.text import normalize_text
-
-
-def get_categories_with_counts(business: Business) -> QuerySet[Category]:
-    return Category.objects.filter(business=business).annotate(product_count=Count("products")).order_by("sort", "id")
 
 
 def lock_categories(business: Business) -> QuerySet[Category]:

@@ -58,7 +58,7 @@ def delete_product(*, member: Member, product_id: UUID) -> DeletionOutcome:
 def apply_product_values(
     product: Product, values: dict[str, Any], *, member: Member, stock_note: str
 ) -> list[StockMovement]:
-    """Set `values` on `product` in memory. Returns the unsaved movement, if any, that reaches `values["stock"]`."""
+    """Set `values` on `product` in memory. Return the unsaved movement, if any, that reaches `values["stock"]`."""
     for field_name, value in values.items():
         if field_name != "stock":
             setattr(product, field_name, value)

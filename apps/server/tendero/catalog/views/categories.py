@@ -10,6 +10,7 @@ from tendero.accounts.models import Permission
 from tendero.accounts.viewsets import MemberViewSet
 from tendero.catalog.models import Category
 from tendero.catalog.permissions import PRODUCT_READ_PERMISSIONS
+from tendero.catalog.selectors import list_categories_with_counts
 from tendero.catalog.serializers import CategoryInputSerializer, CategoryOrderSerializer, CategorySerializer
 from tendero.catalog.services import categories
 from tendero.core.serializers import validate_body
@@ -27,7 +28,7 @@ class CategoryViewSet(MemberViewSet):
 
     @extend_schema(responses=CategorySerializer(many=True))
     def list(self, request: Request) -> Response:
-        return Response(CategorySerializer(categories.get_categories_with_counts(self.business), many=True).data)
+        return Response(CategorySerializer(list_categories_with_counts(self.business), many=True).data)
 
     @extend_schema(request=CategoryInputSerializer, responses={201: CategorySerializer})
     def create(self, request: Request) -> Response:
@@ -52,5 +53,5 @@ class CategoryViewSet(MemberViewSet):
         return self.list(request)
 
     def _build_category_response(self, category: Category, status_code: int) -> Response:
-        counted_category = categories.get_categories_with_counts(self.business).get(id=category.id)
+        counted_category = list_categories_with_counts(self.business).get(id=category.id)
         return Response(CategorySerializer(counted_category).data, status=status_code)

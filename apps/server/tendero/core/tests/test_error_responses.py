@@ -56,7 +56,7 @@ def test_request_that_django_refuses_gets_the_error_format(owner_client):
 def test_unexpected_exception_reveals_no_details(owner_client):
     owner_client.raise_request_exception = False
 
-    with patch("tendero.core.views.HealthView.get", side_effect=RuntimeError("internal detail")):
+    with patch("tendero.core.health.HealthView.get", side_effect=RuntimeError("internal detail")):
         response = owner_client.get("/health")
 
     assert (response.status_code, response.json()) == (500, {"code": "server_error", "detail": "Internal server error"})

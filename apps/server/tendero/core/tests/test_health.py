@@ -13,7 +13,7 @@ def test_health_reports_both_services():
 
 
 def test_server_is_healthy_without_redis():
-    with patch("tendero.core.views.cache.get", side_effect=RedisError):
+    with patch("tendero.core.health.cache.get", side_effect=RedisError):
         response = ApiClient().get("/health")
 
     assert (response.status_code, response.json()) == (200, {"database": True, "redis": False})

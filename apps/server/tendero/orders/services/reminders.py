@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from tendero.accounts.models import Business, EmailKind, Permission
 from tendero.accounts.services.emails import queue_email
-from tendero.accounts.services.members import get_active_members
+from tendero.accounts.services.members import list_active_members
 from tendero.core.tenancy import bypass_row_security
 from tendero.orders.models import Order, OrderStatus
 
@@ -45,6 +45,6 @@ def _queue_business_reminders(business: Business, orders: list[Order]) -> None:
             {"number": order.number, "customer_name": order.customer_name} for order in orders[:MAX_LISTED_ORDER_COUNT]
         ],
     }
-    for member in get_active_members(business).filter(account__is_active=True):
+    for member in list_active_members(business).filter(account__is_active=True):
         if member.order_reminders_enabled and member.has_any_permission(Permission.ORDERS):
             queue_email(account=member.account, kind=EmailKind.PENDING_ORDERS, context=context)
