@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
-export const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/server');
+const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/server');
 export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.output');
 
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -13,7 +13,7 @@ if (existsSync(ENVIRONMENT_FILE_PATH)) process.loadEnvFile(ENVIRONMENT_FILE_PATH
 
 export type Environment = Record<string, string>;
 
-export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tendero';
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tendero';
 
 /** Returns the address of another database on the same server, such as `tendero_e2e`. */
 export const getSiblingDatabaseUrl = (suffix: string): string => {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirmation } from '@tendero/ui';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ interface DiscardOptions {
 export const useDiscardConfirmation = ({ hasChanges, isFinished = false }: DiscardOptions): void => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
 
   usePreventRemove(hasChanges && !isFinished, async ({ data }) => {
@@ -27,6 +28,7 @@ export const useDiscardConfirmation = ({ hasChanges, isFinished = false }: Disca
   });
 
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    // goBack closes the top screen, which is another one if the user navigated during the save.
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 };

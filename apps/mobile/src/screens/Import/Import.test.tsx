@@ -103,6 +103,11 @@ describe('the preview', () => {
     expect(screen.getByText(/Choose the columns with the name and the selling price/)).toBeOnTheScreen();
   });
 
+  it('lists the row errors of a price list that matches by barcode alone', async () => {
+    await chooseFile(buildPreview({ mapping: { ...buildPreview().mapping, name: null, barcode: 0 } }));
+    expect(screen.getByText('Cell C5 · Rice')).toBeOnTheScreen();
+  });
+
   it('maps a field to another column', async () => {
     const { server } = await chooseFile();
     await pressButton(/Cost price/);

@@ -1,4 +1,9 @@
-import { buildErrorResponse, type CannedResponses, dropConnection } from '@tendero/api/testing/cannedServer';
+import {
+  buildErrorResponse,
+  type CannedResponses,
+  delayResponse,
+  dropConnection,
+} from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -11,6 +16,7 @@ import {
   LATER,
 } from '../../testing/builders';
 import {
+  advanceTime,
   chooseMenuAction,
   enterText,
   getButton,
@@ -143,6 +149,16 @@ describe('an existing product', () => {
     await toggleSwitch(/Active/);
     await pressButton('Save');
     expect(server.getBodies(UPDATE_ROUTE)).toEqual([{ active: false }]);
+  });
+
+  it('does not close a screen that was opened during a slow save', async () => {
+    const { server } = await openProduct();
+    server.setResponses({ [UPDATE_ROUTE]: delayResponse(buildProduct(), 5000), 'GET /stock-movements': buildPage([]) });
+    await enterText('Name', 'Cola Zero');
+    await pressButton('Save');
+    await pressButton('Stock history');
+    await advanceTime(6000);
+    expect(screen.getByText('No stock changes yet')).toBeOnTheScreen();
   });
 
   it('has no stock controls without the stock permission', async () => {

@@ -1,5 +1,5 @@
 import type { Product } from '@tendero/api';
-import { buildFieldErrorResponse, dropConnection } from '@tendero/api/testing/cannedServer';
+import { buildFieldErrorResponse, delayResponse, dropConnection } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
 import { buildCustomer, buildOrderDetail, buildPage, buildProduct, NOW } from '../../testing/builders';
@@ -169,6 +169,38 @@ describe('scanning into a sale', () => {
     app.server.setResponses({ 'POST /products': milk, 'GET /products': buildPage([milk]) });
     await pressButton('Save');
     expect(screen.getByText('1 × $3.50')).toBeOnTheScreen();
+  });
+
+  it('keeps an unknown barcode open when a later scan finds its product', async () => {
+    const { server } = await openSale();
+    await pressButton('Scan barcode');
+    server.setResponses({ 'GET /products': delayResponse(buildPage([]), 2000) });
+    await enterText('Viewfinder', '888');
+    server.setResponses({ 'GET /products': delayResponse(buildPage([coffee]), 2000) });
+    await enterText('Viewfinder', '111');
+    await advanceTime(3000);
+    expect(screen.getByText(/888/)).toBeOnTheScreen();
+  });
+
+  it('reports each unknown barcode of overlapping lookups', async () => {
+    const { server } = await openSale();
+    await pressButton('Scan barcode');
+    server.setResponses({ 'GET /products': delayResponse(buildPage([]), 2000) });
+    await enterText('Viewfinder', '888');
+    await enterText('Viewfinder', '999');
+    await advanceTime(3000);
+    await pressButton('Scan again');
+    expect(screen.getByText(/999/)).toBeOnTheScreen();
+  });
+
+  it('reports an unknown barcode that is typed', async () => {
+    const { server } = await openSale();
+    await pressButton('Scan barcode');
+    server.setResponses({ 'GET /products': buildPage([]) });
+    await pressButton('Type code');
+    await enterText('Barcode', '888');
+    await pressButton('Use code');
+    expect(getButton('Create product')).toBeOnTheScreen();
   });
 
   it('explains why an inactive product is not added', async () => {
