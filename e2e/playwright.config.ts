@@ -1,19 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
 import { PREVIEW_URL } from './support/stack';
+import { getChromiumLaunchOptions } from '../dev/scripts/chromium';
 import { OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY } from '../dev/scripts/processes';
-
-const findChromium = (): string =>
-  execFileSync('sh', ['-c', 'command -v chromium || command -v chromium-browser || command -v google-chrome'], {
-    encoding: 'utf8',
-  }).trim();
-
-// Chromium preloads its address bar popups for each test's window, which takes more CPU time than starting the app.
-// This list replaces Playwright's own, so it repeats PaintHolding, which drops input after a navigation.
-const DISABLED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PaintHolding'];
 
 export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'playwright'),
@@ -30,10 +21,7 @@ export default defineConfig({
     timezoneId: 'Europe/Madrid',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: [`--disable-features=${DISABLED_FEATURES.join()}`],
-    },
+    launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
     { name: 'flows', testDir: 'flows' },

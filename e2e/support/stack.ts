@@ -7,7 +7,6 @@ export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
-export const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'e2e/preview');
 export const DATA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'e2e/data');
 export const WORKER_LOG_PATH = path.join(DATA_DIRECTORY, 'worker.log');
 

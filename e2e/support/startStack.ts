@@ -1,30 +1,11 @@
 /** Serves the exported preview against a real server and worker, on a fresh database with the demo store. */
-import { createReadStream, openSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
-import path from 'node:path';
+import { openSync, rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { exportPreview } from './exportPreview';
-import {
-  API_PORT,
-  API_URL,
-  DATA_DIRECTORY,
-  PREVIEW_DIRECTORY,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-  SERVER_ENVIRONMENT,
-  WORKER_LOG_PATH,
-} from './stack';
+import { API_PORT, API_URL, DATA_DIRECTORY, PREVIEW_PORT, SERVER_ENVIRONMENT, WORKER_LOG_PATH } from './stack';
 import { seedDemoData, startWorkerWithBeat } from '../../dev/scripts/demoServer';
+import { createPreviewServer, exportPreview } from '../../dev/scripts/previewBuild';
 import { runPython, startPython, stopProcessGroup } from '../../dev/scripts/processes';
-
-const servePreview = () =>
-  createServer((request, response) => {
-    const { pathname } = new URL(request.url ?? '/', PREVIEW_URL);
-    createReadStream(path.join(PREVIEW_DIRECTORY, pathname === '/' ? 'index.html' : decodeURI(pathname)))
-      .on('error', () => response.writeHead(404).end())
-      .pipe(response);
-  }).listen(PREVIEW_PORT, '127.0.0.1');
 
 const waitForServer = async () => {
   while (!(await fetch(`${API_URL}/health`).catch(() => undefined))?.ok) await sleep(200);
@@ -46,4 +27,4 @@ const children = [
 process.on('exit', () => children.forEach((child) => stopProcessGroup(child, 'SIGKILL')));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
-void waitForServer().then(servePreview);
+void waitForServer().then(() => createPreviewServer().listen(PREVIEW_PORT, '127.0.0.1'));
