@@ -117,6 +117,8 @@ DATABASES: dict[str, dict[str, Any]] = {
             **database.get("OPTIONS", {}),
             # Django's assume_role option deadlocks with the pool, so the role is a connection parameter.
             "options": f"-c role={APPLICATION_ROLE} {PLANNER_OPTIONS}",
+            # Applies only to tendero.core.prepared_statements.
+            "prepare_threshold": 0,
             "pool": {
                 "min_size": 2,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=16),

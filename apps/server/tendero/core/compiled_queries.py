@@ -1,6 +1,6 @@
 """Querysets that are compiled to SQL once. For a lookup by key, compiling takes longer than PostgreSQL's answer."""
 
-from collections.abc import Callable, Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, cached_property
 from typing import Any, Generic, TypeVar
@@ -9,10 +9,9 @@ from django.db import DEFAULT_DB_ALIAS, connection
 from django.db.models import Model, QuerySet
 from django.db.models.expressions import RawSQL
 
-from tendero.core.tenancy import fetch_rows_of_all_tenants
+from tendero.core.prepared_statements import execute_prepared
 
 ModelType = TypeVar("ModelType", bound=Model)
-RowFetcher = Callable[[str, list[Any]], list[Any]]
 
 
 @dataclass(frozen=True)
@@ -42,19 +41,13 @@ class CompiledQuery(Generic[ModelType]):
             self.column_names += [f"{path}__{name}" for name in _list_column_names(model)]
 
     def fetch_instances(self, **parameters: object) -> list[ModelType]:
-        return self._run_query(_fetch_rows, parameters)
-
-    def fetch_instances_of_all_tenants(self, **parameters: object) -> list[ModelType]:
-        return self._run_query(fetch_rows_of_all_tenants, parameters)
+        sql, sql_parameters = self._statement
+        values = [parameters[value.name] if isinstance(value, ParameterName) else value for value in sql_parameters]
+        return [self._build_instance(iter(row)) for row in execute_prepared(sql, values)]
 
     @cached_property
     def _statement(self) -> tuple[str, Sequence[Any]]:
         return self.queryset.values_list(*self.column_names).query.sql_with_params()
-
-    def _run_query(self, fetch_rows: RowFetcher, parameters: dict[str, object]) -> list[ModelType]:
-        sql, sql_parameters = self._statement
-        values = [parameters[value.name] if isinstance(value, ParameterName) else value for value in sql_parameters]
-        return [self._build_instance(iter(row)) for row in fetch_rows(sql, values)]
 
     def _build_instance(self, values: Iterator[Any]) -> ModelType:
         instance: ModelType = _read_instance(self.queryset.model, values)
@@ -82,9 +75,3 @@ def _read_instance(model: type[Model], values: Iterator[Any]) -> Any:
     ]
     instance = model.from_db(DEFAULT_DB_ALIAS, _list_column_names(model), field_values)
     return None if instance.pk is None else instance
-
-
-def _fetch_rows(sql: str, values: list[Any]) -> list[Any]:
-    with connection.cursor() as cursor:
-        cursor.execute(sql, values)
-        return list(cursor.fetchall())

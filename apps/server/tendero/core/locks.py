@@ -1,7 +1,6 @@
-from django.db import connection
+from tendero.core.prepared_statements import execute_prepared
 
 
 def acquire_lock(namespace: str, key: object) -> None:
     """Take the advisory lock identified by `namespace` and `key` until the current transaction ends."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"{namespace}:{key}"])
+    execute_prepared("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"{namespace}:{key}"])

@@ -6,10 +6,11 @@ a superuser. With no tenant set, a tenant table has no visible rows.
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
+
+from tendero.core.prepared_statements import execute_prepared
 
 APPLICATION_ROLE = "pg_database_owner"
 TENANT_SETTING = "app.business_id"
@@ -39,21 +40,8 @@ def bypass_row_security() -> Iterator[None]:
         _set_local_setting("role", previous_role)
 
 
-def fetch_rows_of_all_tenants(sql: str, values: list[Any]) -> list[Any]:
-    """Run one SELECT as bypass_row_security would, in one round trip instead of three."""
-    statements = [
-        "SELECT set_config('app.previous_role', current_setting('role'), true), set_config('role', 'none', true)",
-        sql,
-        "SELECT set_config('role', current_setting('app.previous_role'), true)",
-    ]
-    with connection.cursor() as cursor:
-        cursor.execute("; ".join(statements), values)
-        cursor.nextset()
-        return list(cursor.fetchall())
-
-
 def _set_local_setting(name: str, value: str) -> str:
     """Set `name` until the end of the transaction and return its previous value."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT current_setting(%s, true), set_config(%s, %s, true)", [name, name, value])
-        return str(cursor.fetchone()[0])
+    sql = "SELECT current_setting(%s, true), set_config(%s, %s, true)"
+    [(previous_value, _)] = execute_prepared(sql, [name, name, value])
+    return str(previous_value)

@@ -4,6 +4,7 @@ from typing import Any
 from tendero.accounts.models import Business
 from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.locks import acquire_lock
+from tendero.core.tenancy import bypass_row_security
 from tendero.core.text import compute_digest
 from tendero.customers.models import Customer
 from tendero.customers.phones import parse_phone
@@ -37,7 +38,8 @@ def update_customer(*, customer: Customer, values: dict[str, Any]) -> Customer:
 
 
 def find_customer_by_token(token: str) -> Customer | None:
-    customers = TOKEN_QUERY.fetch_instances_of_all_tenants(digest=compute_digest(token))
+    with bypass_row_security():
+        customers = TOKEN_QUERY.fetch_instances(digest=compute_digest(token))
     return customers[0] if customers else None
 
 

@@ -67,7 +67,8 @@ def revoke_account_tokens(*, account: Account, kept_digest: str = "") -> None:
 def find_session(token: str) -> Session | None:
     """Return the session of `token`, or None if it is unknown or expired or its account is disabled."""
     now = timezone.now()
-    device_tokens = TOKEN_QUERY.fetch_instances_of_all_tenants(digest=compute_digest(token))
+    with bypass_row_security():
+        device_tokens = TOKEN_QUERY.fetch_instances(digest=compute_digest(token))
     if not device_tokens:
         return None
     device_token = device_tokens[0]

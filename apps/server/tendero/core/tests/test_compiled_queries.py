@@ -5,12 +5,14 @@ from tendero.accounts.models import Business
 from tendero.catalog.models import Category, Product
 from tendero.core.compiled_queries import CompiledQuery, Parameter
 from tendero.core.models import IdempotencyRecord
-from tendero.core.tenancy import use_tenant
+from tendero.core.tenancy import bypass_row_security, use_tenant
 from tendero.testing.factories import CategoryFactory, ProductFactory
 from tendero.testing.roles import use_application_role
 
 pytestmark = pytest.mark.django_db
 
+# PostgreSQL considers reusing a prepared statement's plan from its sixth execution.
+GENERIC_PLAN_EXECUTION_COUNT = 8
 PRODUCT_QUERY = CompiledQuery(
     Product.objects.filter(name=Parameter("name")).annotate(doubled_stock=F("stock") * 2),
     related_models={"category": Category, "category__business": Business},
@@ -63,7 +65,7 @@ def test_repeated_call_reads_the_current_rows():
 def test_parameter_with_sql_punctuation_stays_text():
     product = ProductFactory(name="Baker's 100%s; --")
 
-    assert PRODUCT_QUERY.fetch_instances_of_all_tenants(name=product.name) == [product]
+    assert PRODUCT_QUERY.fetch_instances(name=product.name) == [product]
 
 
 def test_row_security_hides_other_tenants():
@@ -76,17 +78,27 @@ def test_row_security_hides_other_tenants():
 def test_lookup_across_tenants_bypasses_row_security():
     products = ProductFactory.create_batch(2, name="Rice")
 
-    with use_application_role():
-        assert set(PRODUCT_QUERY.fetch_instances_of_all_tenants(name="Rice")) == set(products)
+    with use_application_role(), bypass_row_security():
+        assert set(PRODUCT_QUERY.fetch_instances(name="Rice")) == set(products)
 
 
-def test_row_security_applies_again_after_a_lookup_across_tenants():
+def test_row_security_applies_to_a_statement_prepared_during_a_bypass():
     ProductFactory(name="Rice")
 
     with use_application_role():
-        PRODUCT_QUERY.fetch_instances_of_all_tenants(name="Rice")
+        with bypass_row_security():
+            for _ in range(GENERIC_PLAN_EXECUTION_COUNT):
+                PRODUCT_QUERY.fetch_instances(name="Rice")
 
-        assert not Product.objects.exists()
+        assert PRODUCT_QUERY.fetch_instances(name="Rice") == []
+
+
+def test_prepared_statement_follows_the_current_tenant():
+    products = ProductFactory.create_batch(GENERIC_PLAN_EXECUTION_COUNT, name="Rice")
+
+    for product in products:
+        with use_application_role(), use_tenant(product.business_id):
+            assert PRODUCT_QUERY.fetch_instances(name="Rice") == [product]
 
 
 def test_json_field_is_decoded(business):
