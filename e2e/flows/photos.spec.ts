@@ -16,13 +16,13 @@ const createImageFile = (size: string) => {
 };
 
 const addGalleryPhotos = async (page: Page, sizes: string[]) => {
-  await getButton(page, 'Add photo').click();
+  await getButton(page, /^Add photo/).click();
   await chooseFile(page, () => chooseMenuAction(page, 'Choose from gallery'), sizes.map(createImageFile));
   await expect(getButton(page, `Photo ${sizes.length}`)).toBeVisible();
 };
 
 const openCamera = async (page: Page) => {
-  await getButton(page, 'Add photo').click();
+  await getButton(page, /^Add photo/).click();
   await chooseMenuAction(page, 'Take photo');
   await expect(getHeading(page, 'Product photo')).toBeVisible();
 };
@@ -66,7 +66,7 @@ test('a retaken camera photo is stored once', async ({ page, store }) => {
   await getButton(page, 'Retake').click();
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Use photo').click();
-  await expect(getButton(page, 'Photo 1')).toBeVisible();
+  await expect(getButton(page, 'Cover photo')).toBeVisible();
   await saveProduct(page);
 
   expect(await readStoredPhotoSizes(page, store)).toHaveLength(1);
@@ -75,7 +75,7 @@ test('a retaken camera photo is stored once', async ({ page, store }) => {
 test('a sixth photo cannot be added', async ({ page }) => {
   await addGalleryPhotos(page, ['10x10', '20x20', '30x30', '40x40', '50x50']);
 
-  await expect(getButton(page, 'Add photo')).toBeHidden();
+  await expect(getButton(page, /^Add photo/)).toBeHidden();
 });
 
 test('the photo chosen as cover is stored first', async ({ page, store }) => {
@@ -93,7 +93,7 @@ test('removing a stored photo keeps the others', async ({ page, store }) => {
   await saveProduct(page);
   await getProductRow(page, 'Cola').click();
 
-  await getButton(page, 'Photo 1').click();
+  await getButton(page, 'Cover photo').click();
   await chooseMenuAction(page, 'Remove photo');
   await saveProduct(page);
 
@@ -118,7 +118,7 @@ test('Retry after a failed upload duplicates neither the product nor a photo', a
 
 test('a refused gallery links to settings and the product still saves', async ({ page }) => {
   await denyPermission(page, 'gallery');
-  await getButton(page, 'Add photo').click();
+  await getButton(page, /^Add photo/).click();
   await chooseMenuAction(page, 'Choose from gallery');
 
   await getButton(page, 'Open settings').click();

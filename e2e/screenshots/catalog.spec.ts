@@ -25,7 +25,7 @@ defineTour('product form', async ({ page, texts, capture, pressButton, openDemoS
   await openTab(page, texts.tabs.Catalog);
   await pressButton(/^Apple juice/);
   await capture('product-form');
-  await pressButton(texts.photos.add);
+  await pressButton(new RegExp(`^${texts.photos.add}`));
   await capture('photo-menu');
   await pressButton(texts.photos.take);
   await capture('camera');
@@ -61,7 +61,7 @@ defineTour('refused permissions', async ({ page, texts, capture, pressButton, op
   );
   await openTab(page, texts.tabs.Catalog);
   await pressButton(texts.catalog.addProduct);
-  await pressButton(texts.photos.add);
+  await pressButton(new RegExp(`^${texts.photos.add}`));
   await pressButton(texts.photos.choose);
   await capture('product-new-gallery-refused');
   await pressButton(texts.scanner.title);

@@ -289,6 +289,7 @@ export const en = {
     count: '{{photoCount}} of {{max}}',
     label: 'Photo {{number}}',
     cover: 'Cover',
+    coverLabel: 'Cover photo',
     take: 'Take photo',
     choose: 'Choose from gallery',
     makeCover: 'Use as cover',

@@ -290,6 +290,7 @@ export const es: typeof en = {
     count: '{{photoCount}} de {{max}}',
     label: 'Foto {{number}}',
     cover: 'Portada',
+    coverLabel: 'Foto de portada',
     take: 'Tomar foto',
     choose: 'Elegir de la galería',
     makeCover: 'Usar como portada',

@@ -57,7 +57,7 @@ const openProduct = async (product = buildProduct(), member = buildOwner()) => {
 };
 
 const chooseGalleryPhotos = async () => {
-  await pressButton('Add photo');
+  await pressButton(/^Add photo/);
   await chooseMenuAction('Choose from gallery');
 };
 
@@ -180,7 +180,7 @@ describe('an existing product', () => {
 describe('photos', () => {
   it('uploads the resized camera photo after creating the product', async () => {
     const { adapters, server } = await openNewProduct({ [UPLOAD_ROUTE]: buildProductWithPhotos('a') });
-    await pressButton('Add photo');
+    await pressButton(/^Add photo/);
     await chooseMenuAction('Take photo');
     await pressButton('Take photo');
     await pressButton('Use photo');
@@ -211,8 +211,8 @@ describe('photos', () => {
     const { adapters } = await openProduct(buildProductWithPhotos('a', 'b', 'c', 'd'));
     adapters.photos.pickFromGallery.mockResolvedValue(['file:///e.jpg', 'file:///f.jpg']);
     await chooseGalleryPhotos();
-    expect(screen.getAllByRole('button', { name: /^Photo \d/ })).toHaveLength(5);
-    expect(queryButton('Add photo')).toBeNull();
+    expect(screen.getAllByRole('button', { name: /^(Cover photo|Photo \d)/ })).toHaveLength(5);
+    expect(queryButton(/^Add photo/)).toBeNull();
   });
 
   it('removes a photo on Save', async () => {

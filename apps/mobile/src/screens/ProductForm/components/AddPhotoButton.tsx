@@ -16,9 +16,10 @@ interface AddPhotoButtonProps {
 export const AddPhotoButton = ({ photoCount, isLoading, isDisabled, onPress }: AddPhotoButtonProps) => {
   const { t } = useTranslation();
   const colors = useColors();
+  const countText = t('photos.count', { photoCount, max: MAX_PHOTO_COUNT });
   return (
     <Touchable
-      aria-label={t('photos.add')}
+      aria-label={`${t('photos.add')}, ${countText}`}
       disabled={isDisabled || isLoading}
       onPress={onPress}
       style={[styles.button, { borderColor: isDisabled ? colors.outlineVariant : colors.outline }]}
@@ -28,9 +29,7 @@ export const AddPhotoButton = ({ photoCount, isLoading, isDisabled, onPress }: A
       ) : (
         <Icon name="camera-plus-outline" size={26} color={isDisabled ? 'outline' : 'primary'} />
       )}
-      <SecondaryText aria-hidden variant="caption">
-        {t('photos.count', { photoCount, max: MAX_PHOTO_COUNT })}
-      </SecondaryText>
+      <SecondaryText variant="caption">{countText}</SecondaryText>
     </Touchable>
   );
 };

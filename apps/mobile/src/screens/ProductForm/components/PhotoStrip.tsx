@@ -65,14 +65,13 @@ export const PhotoStrip = ({ draft, isLocked }: { draft: PhotoDraft; isLocked: b
         {draft.photos.map((photo, index) => (
           <Touchable
             key={photo.key}
-            aria-label={t('photos.label', { number: index + 1 })}
-            accessibilityHint={index === 0 ? t('photos.cover') : undefined}
+            aria-label={index === 0 ? t('photos.coverLabel') : t('photos.label', { number: index + 1 })}
             disabled={isDisabled}
             onPress={() => handlePhotoPress(photo, index === 0)}
           >
             <Thumbnail uri={photo.uri} size={PHOTO_SIZE} />
             {index === 0 && draft.photos.length > 1 && (
-              <View aria-hidden style={styles.coverBadge}>
+              <View style={styles.coverBadge}>
                 <Badge tone="solid" label={t('photos.cover')} />
               </View>
             )}
