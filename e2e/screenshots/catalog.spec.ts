@@ -25,6 +25,8 @@ defineTour('product form', async ({ page, texts, capture, pressButton, openDemoS
   await openTab(page, texts.tabs.Catalog);
   await pressButton(/^Apple juice/);
   await capture('product-form');
+  // A menu keeps the theme in which it opened, so this one shows the dark theme and the category menu the light.
+  await page.emulateMedia({ colorScheme: 'dark' });
   await pressButton(new RegExp(`^${texts.photos.add}`));
   await capture('photo-menu');
   await pressButton(texts.photos.take);

@@ -1,4 +1,5 @@
 import { defineTour } from './capture';
+import { getCurrentDay, shiftDay } from '../../apps/mobile/src/format/days';
 import { getField, openTab } from '../support/fixtures';
 
 defineTour('customers', async ({ page, texts, capture, pressButton, openDemoStore }) => {
@@ -36,6 +37,11 @@ defineTour('reports', async ({ page, texts, capture, pressButton, openDemoStore 
   await page.getByRole('radio', { name: texts.dates.custom }).click();
   await page.getByRole('radio', { name: texts.dates.lastMonth }).click();
   await capture('reports-last-month');
+  await page.getByRole('radio', { name: texts.dates.lastMonth }).click();
+  await pressButton(new RegExp(`^${texts.dates.date_from}: `));
+  await page.getByLabel(texts.dates.date_from, { exact: true }).fill(shiftDay(getCurrentDay(0), -150));
+  await pressButton(texts.dates.apply);
+  await capture('reports-by-month');
   await page.getByText(texts.reports.topProducts).evaluate((heading) => heading.scrollIntoView());
   await capture('reports-top-products');
   await page.route(/reports\/exports/, (route) =>

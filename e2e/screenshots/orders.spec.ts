@@ -70,3 +70,15 @@ defineTour('sale', async ({ page, texts, capture, pressButton, openDemoStore }) 
     .click();
   await capture('order-counter-sale');
 });
+
+defineTour('delivery sale', async ({ page, texts, capture, pressButton, openDemoStore }) => {
+  await openDemoStore();
+  await pressButton(texts.sale.title);
+  await pressButton(/^Avocado/);
+  await page.getByRole('radio', { name: texts.sale.forDelivery }).click();
+  await pressButton(texts.sale.chooseCustomer);
+  await pressButton(/^Andrés Molina/);
+  await capture('sale-delivery');
+  await pressButton(new RegExp(`^${texts.sale.deliveryDetails}`));
+  await capture('sale-delivery-sheet');
+});

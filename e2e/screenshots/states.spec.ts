@@ -53,6 +53,9 @@ defineTour('offline', async ({ page, texts, capture, pressButton, openDemoStore 
   await page.getByRole('radio', { name: texts.orderStatus.in_transit }).click();
   await capture('offline-filtered');
   await pressButton(new RegExp(texts.orderStatus.in_transit));
+  await capture('offline-order');
+  await pressButton(texts.common.back);
+  await openTab(page, texts.tabs.Reports);
   await capture('offline-not-cached');
 });
 
