@@ -35,7 +35,10 @@ const startDevelopment = async (): Promise<void> => {
     startExpo('dev/preview', ['--port', `${PREVIEW_PORT}`], { stdio: ['ignore', 'ignore', 'inherit'], detached: true }),
   ];
   // The phone's Expo keeps the terminal, which it needs for the QR code and its keyboard commands.
-  const phoneExpo = startExpo('apps/mobile', ['--port', `${METRO_PORT}`], { stdio: 'inherit' });
+  const phoneExpo = startExpo('apps/mobile', ['--port', `${METRO_PORT}`], {
+    stdio: 'inherit',
+    env: getExpoEnvironment({ EXPO_UNSTABLE_HEADLESS: '0' }),
+  });
 
   const stopAllProcesses = (): void => {
     backgroundProcesses.splice(0).forEach((child) => stopProcessGroup(child));

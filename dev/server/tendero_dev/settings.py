@@ -20,7 +20,10 @@ from tendero.config.settings import *  # noqa: E402, F403
 INSTALLED_APPS = ["daphne", "corsheaders", "tendero_dev", *production_settings.INSTALLED_APPS]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 ROOT_URLCONF = "tendero_dev.urls"
+
 PUSH_SENDER_CLASS = "tendero_dev.push.RecordingPushSender"
+if os.environ["EMAIL_URL"] == "consolemail://":
+    EMAIL_BACKEND = "tendero_dev.mail.TextConsoleEmailBackend"
 
 # A phone reaches the server by the computer's address on the local network, over plain HTTP.
 ALLOWED_HOSTS = ["*"]
