@@ -11,7 +11,6 @@ import { expect, getButton, openApp, test } from '../support/fixtures';
 import { createSession } from '../support/server';
 
 const SETTLE_TIME_MS = 700;
-const SHEET_SETTLE_TIME_MS = 1500;
 const PHONES = [
   { width: 320, height: 640, insets: { top: 24, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 44, bottom: 24 } },
@@ -32,9 +31,10 @@ const captureScreen = async (page: Page, language: string, name: string) => {
   const devTools = await page.context().newCDPSession(page);
   for (const { insets, ...viewport } of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // An open sheet misses a change of insets that coincides with a resize.
+    if ((await page.getByRole('dialog').count()) > 0) await page.waitForTimeout(SETTLE_TIME_MS);
     await page.setViewportSize(viewport);
-    const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
-    await page.waitForTimeout(hasOpenSheet ? SHEET_SETTLE_TIME_MS : SETTLE_TIME_MS);
+    await page.waitForTimeout(SETTLE_TIME_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(

@@ -39,27 +39,29 @@ const Bars = ({ bars, bestBar, selectedBar, onSelect }: BarsProps) => {
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.bars}>
       {width > 0 && (
-        <BarChart
-          data={data}
-          width={width}
-          height={CHART_HEIGHT}
-          maxValue={1}
-          barWidth={barWidth}
-          spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
-          endSpacing={0}
-          barBorderTopLeftRadius={3}
-          barBorderTopRightRadius={3}
-          yAxisLabelWidth={0}
-          yAxisExtraHeight={0}
-          xAxisLabelsHeight={0}
-          xAxisThickness={0}
-          yAxisThickness={0}
-          hideRules
-          hideYAxisText
-          disableScroll
-          disablePress
-        />
+        <View style={{ marginLeft: (columnWidth - barWidth) / 2 }}>
+          <BarChart
+            data={data}
+            width={width}
+            height={CHART_HEIGHT}
+            maxValue={1}
+            barWidth={barWidth}
+            spacing={columnWidth - barWidth}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={3}
+            barBorderTopRightRadius={3}
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={0}
+            xAxisLabelsHeight={0}
+            xAxisThickness={0}
+            yAxisThickness={0}
+            hideRules
+            hideYAxisText
+            disableScroll
+            disablePress
+          />
+        </View>
       )}
       {/* Whole columns take the taps, because a low bar is too small a target. */}
       <View style={[StyleSheet.absoluteFill, styles.columns]}>
