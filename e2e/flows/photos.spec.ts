@@ -18,7 +18,7 @@ const createImageFile = (size: string) => {
 const addGalleryPhotos = async (page: Page, sizes: string[]) => {
   await getButton(page, /^Add photo/).click();
   await chooseFile(page, () => chooseMenuAction(page, 'Choose from gallery'), sizes.map(createImageFile));
-  await expect(getButton(page, `Photo ${sizes.length}`)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Cover photo|Photo \d)$/ })).toHaveCount(sizes.length);
 };
 
 const openCamera = async (page: Page) => {
