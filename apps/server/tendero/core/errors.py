@@ -33,7 +33,6 @@ class FieldError(ValidationError):
 
     def __init__(self, field_name: str, code: str, message: str) -> None:
         super().__init__({field_name: [message]}, code=code)
-        self.field_name = field_name
         self.message = message
 
 

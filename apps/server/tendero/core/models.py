@@ -1,8 +1,12 @@
+from decimal import Decimal
 from uuid import uuid4
 
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
+
+# The largest value of a numeric(12,2) column.
+MAX_AMOUNT = Decimal("9999999999.99")
 
 
 class TenantModel(models.Model):

@@ -10,7 +10,6 @@ from tendero.customers.models import Customer
 
 MAX_LINE_COUNT = 200
 MAX_QUANTITY = 10_000
-MAX_TOTAL = Decimal("9999999999.99")
 MAX_NOTES_LENGTH = 500
 MAX_DELIVERY_ADDRESS_LENGTH = 400
 

@@ -5,14 +5,15 @@ from decimal import Decimal
 from uuid import UUID
 
 from tendero.catalog import models as catalog
+from tendero.core.models import MAX_AMOUNT
 from tendero.core.text import normalize_text
 from tendero.spreadsheets.models import ProblemCode
 from tendero.spreadsheets.numbers import get_readings
 from tendero.spreadsheets.reading.tables import Cell
 
 NUMBER_RANGES = {
-    "cost_price": (0, Decimal("9999999999.99")),
-    "sale_price": (0, Decimal("9999999999.99")),
+    "cost_price": (0, MAX_AMOUNT),
+    "sale_price": (0, MAX_AMOUNT),
     "stock": (-catalog.MAX_STOCK_DELTA, Decimal(catalog.MAX_STOCK_DELTA)),
     "low_stock_threshold": (0, Decimal(catalog.MAX_LOW_STOCK_THRESHOLD)),
 }

@@ -3,7 +3,7 @@
 from io import BytesIO
 
 from tendero.accounts.models import Business, Language
-from tendero.catalog.models import Product
+from tendero.catalog.selectors import list_products
 from tendero.core.workbooks import CellFormat, Column, create_workbook, write_sheet
 
 # Product lookup, English and Spanish headers (both must be in HEADER_NAMES), cell format and width.
@@ -26,7 +26,7 @@ BOOLEAN_LABELS = {True: ("Yes", "Sí"), False: ("No", "No")}
 def build_product_workbook(*, business: Business, language: str) -> bytes:
     language_index = LANGUAGES.index(language)
     columns = [Column(titles[language_index], cell_format, width) for _, titles, cell_format, width in EXPORT_COLUMNS]
-    products = Product.objects.filter(business=business).order_by("normalized_name", "id")
+    products = list_products(business=business)
     rows = (
         [*values, BOOLEAN_LABELS[active][language_index], str(product_id)]
         for *values, active, product_id in products.values_list(*(column[0] for column in EXPORT_COLUMNS)).iterator()

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from tendero.accounts.serializers import MAX_EMAIL_LENGTH
 from tendero.catalog.models import Product, StockState
 from tendero.catalog.serializers import PhotoSerializer
 from tendero.core.row_serializers import RowSerializer
@@ -13,7 +14,7 @@ class CustomerProfileInputSerializer(Serializer):
     full_name = serializers.CharField(max_length=models.MAX_NAME_LENGTH)
     national_id = serializers.CharField(required=False, allow_blank=True, max_length=models.MAX_NATIONAL_ID_LENGTH)
     phone = serializers.CharField(required=False, allow_blank=True, max_length=40)
-    email = serializers.EmailField(required=False, allow_blank=True, max_length=254)
+    email = serializers.EmailField(required=False, allow_blank=True, max_length=MAX_EMAIL_LENGTH)
     address = serializers.CharField(required=False, allow_blank=True, max_length=models.MAX_ADDRESS_LENGTH)
     city = serializers.CharField(required=False, allow_blank=True, max_length=models.MAX_CITY_LENGTH)
     push_token = serializers.CharField(

@@ -17,9 +17,10 @@ from tendero.catalog.services.stock import lock_products, record_movements
 from tendero.core.errors import FieldError
 from tendero.core.events import EventType
 from tendero.core.locks import acquire_lock
+from tendero.core.models import MAX_AMOUNT
 from tendero.customers.models import Customer
 from tendero.orders.events import publish_order
-from tendero.orders.models import MAX_QUANTITY, MAX_TOTAL, Order, OrderChannel, OrderItem, OrderStatus
+from tendero.orders.models import MAX_QUANTITY, Order, OrderChannel, OrderItem, OrderStatus
 
 ORDER_RATE_WINDOW = timedelta(minutes=1)
 
@@ -71,8 +72,8 @@ def _place_order(order: Order, lines: list[OrderLine]) -> Order:
     order.item_count = len(items)
     order.total = sum((item.line_total for item in items), Decimal(0))
     order.total_cost = sum((item.unit_cost * item.qty for item in items), Decimal(0))
-    if order.total > MAX_TOTAL:
-        raise FieldError("items", "total_limit", f"the total must not exceed {MAX_TOTAL}, got {order.total}")
+    if order.total > MAX_AMOUNT:
+        raise FieldError("items", "total_limit", f"the total must not exceed {MAX_AMOUNT}, got {order.total}")
 
     order.number = _lock_next_number(order.business)
     order.created_at = order.updated_at = timezone.now()

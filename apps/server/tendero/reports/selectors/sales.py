@@ -8,8 +8,9 @@ from django.db.models.functions import TruncDate
 
 from tendero.accounts.models import Business
 from tendero.catalog.models import Product
+from tendero.catalog.selectors import list_products
 from tendero.core.dates import get_day_start, get_next_day_start
-from tendero.customers.models import Customer
+from tendero.customers.selectors import list_customers
 from tendero.orders.models import Order, OrderItem, OrderStatus
 from tendero.reports.percentages import compute_percentage
 from tendero.reports.periods import Period
@@ -37,8 +38,8 @@ def get_sales_report(business: Business, period: Period) -> dict[str, Any]:
         "total_sales": total_sales,
         "profit": total_sales - sum(day["cost"] for day in days),
         "order_count": sum(day["order_count"] for day in days),
-        "customer_count": Customer.objects.filter(business=business).count(),
-        "product_count": Product.objects.filter(business=business, active=True).count(),
+        "customer_count": list_customers(business=business).count(),
+        "product_count": list_products(business=business, active=True).count(),
         "daily_sales": [{"date": day, "total": sales_by_date.get(day, Decimal(0))} for day in period.list_days()],
         "previous_period": _compare_with_period(business, period.get_previous_period(), total_sales),
     }
