@@ -3988,8 +3988,12 @@ components:
           nullable: true
         token:
           type: string
+        signed_in_at:
+          type: string
+          format: date-time
       required:
       - member
+      - signed_in_at
       - token
     SignInRequest:
       type: object

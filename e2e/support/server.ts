@@ -28,7 +28,11 @@ export const createClient = (token?: string) => {
 export const createSession = (login: Login) => createClient().post('/auth/login', login);
 
 /** Returns what a sign-in would, without the cost of checking a password. */
-const getSession = async (token: string) => ({ token, member: (await createClient(token).get('/auth/me')).member });
+const getSession = async (token: string) => ({
+  token,
+  member: (await createClient(token).get('/auth/me')).member,
+  signed_in_at: new Date().toISOString(),
+});
 
 /** Creates an account that is not linked to a business. */
 export const createAccount = async (name: string) => {

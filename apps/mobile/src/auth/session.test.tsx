@@ -11,6 +11,7 @@ import {
   buildPage,
   buildProduct,
   buildRecentAlerts,
+  buildSession,
   buildStaff,
   NOW,
 } from '../testing/builders';
@@ -36,7 +37,7 @@ const getTabTitles = () => screen.getAllByRole('tab').map((tab) => tab.props.acc
 const signInAsOtherOwner = async ({ server }: TestApp) => {
   const member = buildOwner({ id: 'member-9', email: 'eva@example.test', display_name: 'Eva Ríos' });
   server.setResponses({
-    'POST /auth/login': { token: 'token-9', member },
+    'POST /auth/login': buildSession({ token: 'token-9', member }),
     'GET /auth/me': { member },
     'GET /orders': withholdResponse,
   });

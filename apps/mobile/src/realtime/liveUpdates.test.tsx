@@ -3,6 +3,7 @@ import { ListRow } from '@tendero/ui';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PagedList } from '../components/PagedList';
+import { CACHE_MAX_AGE_MS } from '../offline/persistedCache';
 import {
   buildOrder,
   buildOrderDetail,
@@ -40,7 +41,7 @@ const launchStore = async () => {
 const getOrdersTab = () => screen.getByRole('tab', { name: /^Orders/ });
 
 describe('a new order', () => {
-  const newOrder = { number: 4, customer_name: 'Customer 4' };
+  const newOrder = { number: 4, customer_name: 'Customer 4', created_at: NOW };
 
   it('appears at the top with a badge and a haptic', async () => {
     const app = await launchStore();
@@ -106,12 +107,32 @@ describe('a new order', () => {
     await app.launch();
     expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
   });
+
+  it('has its badge when the signal dropped before the first orders loaded', async () => {
+    const app = await launchApp({ 'GET /orders': withholdResponse });
+    await app.setConnected(false);
+    app.server.setResponses({ 'GET /orders': buildPage([buildOrder(newOrder), ...orders]) });
+    await app.setConnected(true);
+    await app.acceptSocket();
+    expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
+  });
+
+  it('has its badge when the saved lists have expired', async () => {
+    const app = await launchStore();
+    await app.terminate();
+    jest.setSystemTime(Date.now() + CACHE_MAX_AGE_MS);
+    app.server.setResponses({ 'GET /orders': buildPage([buildOrder(newOrder), ...orders]) });
+    await app.launch();
+    expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
+  });
 });
 
 describe('after the socket reconnects', () => {
   it('each of 3 missed orders shows once, the badge says 3 and stock is current', async () => {
     const app = await launchStore();
-    const missedOrders = [6, 5, 4].map((number) => buildOrder({ number, customer_name: `Missed ${number}` }));
+    const missedOrders = [6, 5, 4].map((number) =>
+      buildOrder({ number, customer_name: `Missed ${number}`, created_at: NOW }),
+    );
     await app.dropSocket();
     app.server.setResponses({
       'GET /orders': buildPage([...missedOrders, ...orders]),

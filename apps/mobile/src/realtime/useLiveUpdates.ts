@@ -3,14 +3,13 @@ import { connectLiveSocket, type LiveEvent, type Order } from '@tendero/api';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 
+import { useLatestOrdersPolling } from './useLatestOrdersPolling';
 import { useStockNotifier } from './useStockNotifier';
-import { useHasPermission } from '../auth/membership';
 import { useSession } from '../auth/SessionProvider';
 import { useAdapters } from '../device/adapters';
 import { useForegroundEffect } from '../hooks/useForegroundEffect';
 import { useIsOffline } from '../offline/connectivity';
 import { refreshQueries } from '../queries/cachePatches';
-import { useLatestOrdersPolling } from '../queries/newOrders';
 import { applyOrderChange, invalidateOrderTotals } from '../queries/orders';
 import { applyProductChange, invalidateCatalog, invalidateStockTotals } from '../queries/products';
 
@@ -84,6 +83,6 @@ export const useLiveUpdates = (): void => {
     });
   }, [apiUrl, isOffline, network, refreshMembership, token]);
 
-  useLatestOrdersPolling({ isEnabled: useHasPermission('orders') });
+  useLatestOrdersPolling();
   useForegroundEffect(refreshMembership);
 };

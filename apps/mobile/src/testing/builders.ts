@@ -14,6 +14,7 @@ import type {
 /** When every test starts, in the business's time zone. */
 export const NOW = '2026-03-31T15:00:00-05:00';
 export const EARLIER = '2026-03-31T09:30:00-05:00';
+const SIGN_IN_TIME = '2026-03-31T12:00:00-05:00';
 export const LATER = '2026-03-31T15:05:00-05:00';
 
 export const createBuilder =
@@ -47,6 +48,12 @@ export const buildOwner = createBuilder<Membership>({
 
 export const buildStaff = (...permissions: Permission[]): Membership =>
   buildOwner({ id: 'member-2', email: 'luis@example.test', display_name: 'Luis Vega', role: 'staff', permissions });
+
+export const buildSession = createBuilder<Schemas['Session']>({
+  token: 'token-1',
+  member: buildOwner(),
+  signed_in_at: SIGN_IN_TIME,
+});
 
 export const buildCustomer = createBuilder<Schemas['Customer']>({
   id: 'customer-1',
@@ -162,7 +169,7 @@ export const buildInventoryReport = createBuilder<Schemas['InventoryReport']>({
 });
 
 export const buildOrderEvent = (type: Schemas['OrderEventType'], fields: Partial<Order>): LiveEvent => {
-  const row = buildOrder({ updated_at: NOW, ...fields });
+  const row = buildOrder({ created_at: type === 'order.created' ? NOW : EARLIER, updated_at: NOW, ...fields });
   return { type, id: row.id, row };
 };
 

@@ -22,6 +22,7 @@ import {
   buildProductSummary,
   buildRecentAlerts,
   buildSalesReport,
+  buildSession,
   NOW,
 } from './builders';
 import { advanceTime } from './interactions';
@@ -145,7 +146,7 @@ export const launchApp = async (
   member: Membership = buildOwner(),
 ): Promise<TestApp> => {
   const app = new TestApp({ 'GET /auth/me': { member }, ...responses });
-  await writeStoredSession(app.adapters.secureStorage, { token: 'token-1', member });
+  await writeStoredSession(app.adapters.secureStorage, buildSession({ member }));
   await app.launch();
   return app;
 };

@@ -49,6 +49,7 @@ class ProfileSerializer(Serializer):
 
 class SessionSerializer(ProfileSerializer):
     token = serializers.CharField()
+    signed_in_at = serializers.DateTimeField()
 
 
 class InviteCodeSerializer(Serializer):

@@ -1,11 +1,11 @@
 import { buildErrorResponse, delayResponse, dropConnection, NO_CONTENT } from '@tendero/api/testing/cannedServer';
 import { screen } from '@testing-library/react-native';
 
-import { buildOwner } from '../../testing/builders';
+import { buildOwner, buildSession } from '../../testing/builders';
 import { enterText, getButton, getHeading, pressButton, pressReturnKey, signIn } from '../../testing/interactions';
 import { launchSignedOutApp } from '../../testing/testApp';
 
-const SESSION = { token: 'new-token', member: buildOwner() };
+const SESSION = buildSession({ token: 'new-token' });
 
 describe('Sign in', () => {
   it('opens Orders and sends the token with later requests', async () => {
@@ -65,7 +65,7 @@ describe('Sign in', () => {
 describe('an account without a membership', () => {
   const signInUnlinked = async () => {
     const app = await launchSignedOutApp({
-      'POST /auth/login': { token: 'new-token', member: null },
+      'POST /auth/login': buildSession({ token: 'new-token', member: null }),
       'GET /auth/me': { member: null },
     });
     await signIn();

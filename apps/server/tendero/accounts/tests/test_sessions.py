@@ -1,5 +1,5 @@
 import hashlib
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from django.utils import timezone
@@ -24,6 +24,12 @@ def test_sign_in_returns_the_member_with_its_business(owner):
     member = sign_in(owner.account.email).json()["member"]
 
     assert (member["id"], member["business"]["id"]) == (str(owner.id), str(owner.business_id))
+
+
+def test_sign_in_returns_its_time_in_the_time_zone_of_the_business(owner, time_machine):
+    time_machine.move_to(datetime(2026, 4, 1, 2, 30, tzinfo=UTC), tick=False)
+
+    assert sign_in(owner.account.email).json()["signed_in_at"] == "2026-03-31T21:30:00-05:00"
 
 
 def test_unlinked_account_signs_in_without_a_member(account):

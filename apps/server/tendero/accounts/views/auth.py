@@ -1,5 +1,6 @@
 from typing import cast
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.permissions import IsAuthenticated
@@ -40,8 +41,8 @@ class SignInView(PublicView):
         member = sessions.find_active_member(account)
         if member is not None:
             activate_business(member.business)
-        token = sessions.create_token(account=account)
-        return Response(serializers.SessionSerializer({"token": token, "member": member}).data)
+        session = {"token": sessions.create_token(account=account), "member": member, "signed_in_at": timezone.now()}
+        return Response(serializers.SessionSerializer(session).data)
 
 
 class SignOutView(AccountView):
