@@ -15,6 +15,7 @@ import { ActivityIndicator, type ScrollViewProps, StyleSheet, View } from 'react
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ErrorNotice } from './ErrorNotice';
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
 import { useBottomInset } from './screenInsets';
 import { useRefreshControl } from './useRefreshControl';
@@ -91,6 +92,7 @@ export const PagedList = <Row extends IdentifiedRow>(props: PagedListProps<Row>)
       // The anchor is found by key, and it must not carry over to another filter's rows.
       keyExtractor={(row) => `${filterKey}:${row.id}`}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={list.rows ? emptyState : <QueryFallback query={list} skeleton={skeleton} />}
       ListFooterComponent={<ListEnd list={list} />}
