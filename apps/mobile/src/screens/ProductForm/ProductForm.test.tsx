@@ -61,6 +61,8 @@ const chooseGalleryPhotos = async () => {
   await chooseMenuAction('Choose from gallery');
 };
 
+const getPhotoButtons = () => screen.getAllByRole('button', { name: /^(Cover photo|Photo \d)/ });
+
 describe('a new product', () => {
   it('is saved with normalized values and then listed', async () => {
     const { server } = await openNewProduct();
@@ -207,11 +209,24 @@ describe('photos', () => {
     expect(screen.getByText('Product saved')).toBeOnTheScreen();
   });
 
+  it('shows a photo once when the server stored it but its response was lost', async () => {
+    const app = await openNewProduct({ [UPLOAD_ROUTE]: dropConnection });
+    await app.acceptSocket();
+    app.adapters.photos.pickFromGallery.mockResolvedValue(['file:///a.jpg']);
+    await chooseGalleryPhotos();
+    await pressButton('Save');
+
+    app.server.setResponses({ 'GET /products/product-1': { ...buildProductWithPhotos('a'), updated_at: LATER } });
+    await app.emitEvents({ type: 'catalog.changed' });
+
+    expect(getPhotoButtons()).toHaveLength(1);
+  });
+
   it('stops at five', async () => {
     const { adapters } = await openProduct(buildProductWithPhotos('a', 'b', 'c', 'd'));
     adapters.photos.pickFromGallery.mockResolvedValue(['file:///e.jpg', 'file:///f.jpg']);
     await chooseGalleryPhotos();
-    expect(screen.getAllByRole('button', { name: /^(Cover photo|Photo \d)/ })).toHaveLength(5);
+    expect(getPhotoButtons()).toHaveLength(5);
     expect(queryButton(/^Add photo/)).toBeNull();
   });
 

@@ -23,12 +23,15 @@ export const usePhotoDraft = (storedPhotos: Schemas['Photo'][] = []) => {
   const adapters = useAdapters();
   const requests = usePhotoRequests();
   const [addedPhotos, setAddedPhotos] = useState<DraftPhoto[]>([]);
+  const [confirmedPhotos, setConfirmedPhotos] = useState(storedPhotos);
   const [removedPaths, setRemovedPaths] = useState<string[]>([]);
   const [coverKey, setCoverKey] = useState<string>();
   const [isResizing, setIsResizing] = useState(false);
   const [uploadPercent, setUploadPercent] = useState<number>();
 
-  const keptPhotos = storedPhotos
+  // After an upload whose response is late or lost, `storedPhotos` has a photo that is still in `addedPhotos`.
+  const shownStoredPhotos = addedPhotos.length > 0 ? confirmedPhotos : storedPhotos;
+  const keptPhotos = shownStoredPhotos
     .filter(({ path }) => !removedPaths.includes(path))
     .map(({ path, thumbnail_url }) => ({ key: path, uri: api.resolveMediaUrl(thumbnail_url), isStored: true }));
   const photos = [...keptPhotos, ...addedPhotos].sort(
@@ -39,6 +42,7 @@ export const usePhotoDraft = (storedPhotos: Schemas['Photo'][] = []) => {
     setIsResizing(true);
     const uri = await adapters.photos.resizePhoto(originalUri).finally(() => setIsResizing(false));
     const photo = { key: createIdempotencyKey(), uri, isStored: false };
+    setConfirmedPhotos(shownStoredPhotos);
     setAddedPhotos((current) => [...current, photo]);
   };
 
@@ -53,6 +57,7 @@ export const usePhotoDraft = (storedPhotos: Schemas['Photo'][] = []) => {
     onProgress(0);
     const part = await adapters.files.createUploadPart({ uri: photo.uri, name: 'photo.jpg', type: 'image/jpeg' });
     const product = await requests.uploadPhoto(productId, part, { idempotencyKey: photo.key, onProgress });
+    setConfirmedPhotos(product.photos);
     removePhoto(photo);
     return product.photos.at(-1)?.path;
   };
@@ -60,6 +65,7 @@ export const usePhotoDraft = (storedPhotos: Schemas['Photo'][] = []) => {
   /** Each finished step leaves the draft, so a retry after a failure repeats none. */
   const savePhotos = async ({ id: productId }: Product): Promise<void> => {
     for (const path of removedPaths) await requests.removePhoto(productId, path);
+    setConfirmedPhotos((current) => current.filter(({ path }) => !removedPaths.includes(path)));
     setRemovedPaths([]);
 
     let coverPath = coverKey;
