@@ -127,6 +127,13 @@ describe('reading offline', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Café');
   });
 
+  it('finds a cached product by a barcode that is typed as it is printed', async () => {
+    await launchAndDisconnect();
+    await openTab('Catalog');
+    await enterText('Search products', '0 36000 29145 2');
+    expect(getTexts(/Café|Rice/)).toEqual(['Café']);
+  });
+
   it('filters cached orders by status', async () => {
     await launchAndDisconnect();
     await chooseOption('Delivered');

@@ -10,6 +10,7 @@ import { getListPollIntervalMs, LIVE_DATA_POLL_INTERVAL_MS } from './polling';
 import { reportKeys } from './reports';
 import { useHasPermission } from '../auth/membership';
 import { useApi } from '../auth/SessionProvider';
+import { normalizeBarcode } from '../format/barcodes';
 import { compareNames, matchesSearch } from '../format/text';
 import { useIsOffline } from '../offline/connectivity';
 
@@ -27,7 +28,7 @@ export const productKeys = {
 };
 
 const hasBarcode = (product: Product, barcode: string): boolean =>
-  product.barcode !== '' && product.barcode.replace(/^0+/, '') === barcode.replace(/^0+/, '');
+  product.barcode !== '' && normalizeBarcode(product.barcode) === normalizeBarcode(barcode);
 
 /** Mirrors the server's filter, for offline use. */
 const matchesFilter = (product: Product, { active, category_id, search = '' }: ProductFilter): boolean =>
