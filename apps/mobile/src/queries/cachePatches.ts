@@ -44,7 +44,21 @@ export const refreshQueries = (queryClient: QueryClient, ...queryKeys: QueryKey[
 };
 
 export const findRow = <Row extends VersionedRow>(data: Pages<Row>, id: string): Row | undefined =>
-  data.pages.flatMap((page) => page.results).find((row) => row.id === id);
+  data.pages.map((page) => page.results.find((row) => row.id === id)).find((row) => row !== undefined);
+
+/** Returns the newest version of the row with `id` among the cached lists under `listsKey`. */
+export const findNewestRow = <Row extends VersionedRow>(
+  queryClient: QueryClient,
+  listsKey: QueryKey,
+  id: string,
+): Row | undefined => {
+  let newestRow: Row | undefined;
+  for (const [, data] of queryClient.getQueriesData<Pages<Row>>({ queryKey: listsKey })) {
+    const row = data && findRow(data, id);
+    if (row && (!newestRow || isOlderVersion(newestRow, row))) newestRow = row;
+  }
+  return newestRow;
+};
 
 /** Replaces the row with `id` by `replacements`: none removes it. */
 export const replaceRow = <Row extends VersionedRow>(

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { noop, type QueryClient, queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { type Api, hasErrorCode, type Order, type OrderDetail, type Query, type Schemas } from '@tendero/api';
 
-import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
+import { findNewestRow, findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
 import { customerKeys } from './customers';
 import { useIdempotentMutation } from './idempotency';
 import { createPagedOptions, type Pages, usePagedRows } from './pagedRows';
@@ -57,11 +57,9 @@ const patchOrderLists = (queryClient: QueryClient, order: Order): void =>
 export const applyOrderChange = (queryClient: QueryClient, order: Order): void => {
   const detailKey = orderKeys.detail(order.id);
   const cachedDetail = queryClient.getQueryData<OrderDetail>(detailKey);
-  const listRows = queryClient
-    .getQueriesData<Pages<Order>>({ queryKey: orderKeys.lists })
-    .map(([, data]) => data && findRow(data, order.id));
+  const listRow = findNewestRow<Order>(queryClient, orderKeys.lists, order.id);
   // A list that the order has left has no row to compare with, so every cached copy is checked.
-  if ([cachedDetail, ...listRows].some((cachedOrder) => cachedOrder && isOlderVersion(order, cachedOrder))) return;
+  if ([cachedDetail, listRow].some((cachedOrder) => cachedOrder && isOlderVersion(order, cachedOrder))) return;
 
   patchOrderLists(queryClient, order);
   // A row has no timeline, so an outdated detail is refetched instead of patched.

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Product, Query, Schemas } from '@tendero/api';
 
-import { findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
+import { findNewestRow, findRow, isOlderVersion, patchQueries, refreshQueries, replaceRow } from './cachePatches';
 import { categoryKeys } from './categories';
 import { useIdempotentMutation } from './idempotency';
 import { createPagedOptions, getCachedRows, type Pages, usePagedRows } from './pagedRows';
@@ -73,7 +73,7 @@ export const useProducts = (filter: ProductFilter) =>
 export const useProduct = (id: string | undefined) => {
   const api = useApi();
   const queryClient = useQueryClient();
-  const listRow = getCachedRows<Product>(queryClient, productKeys.lists).find((product) => product.id === id);
+  const listRow = id ? findNewestRow<Product>(queryClient, productKeys.lists, id) : undefined;
   return useQuery({
     queryKey: productKeys.detail(id),
     queryFn: id ? () => api.products.getProduct(id) : skipToken,
