@@ -3890,9 +3890,10 @@ components:
     RecentStockAlerts:
       type: object
       properties:
-        checked_at:
+        next_since:
           type: string
           format: date-time
+          description: The `since` of the next request, which may repeat an alert.
         product_count:
           type: integer
         latest_products:
@@ -3900,8 +3901,8 @@ components:
           items:
             $ref: '#/components/schemas/Product'
       required:
-      - checked_at
       - latest_products
+      - next_since
       - product_count
     ReportExport:
       type: object

@@ -37,7 +37,7 @@ export const useStockNotifier = () => {
       const alerts = await api.stock.getRecentAlerts({ since: queryClient.getQueryData(LAST_CHECK_KEY) });
       // The member may have signed out while the request was in flight.
       if (!signal.aborted) notifier.handleRecentAlerts(alerts);
-      return alerts.checked_at;
+      return alerts.next_since;
     },
     enabled: isEnabled,
     refetchInterval: LIVE_DATA_POLL_INTERVAL_MS,

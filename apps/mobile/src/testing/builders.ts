@@ -144,7 +144,7 @@ export const buildRecentAlerts = (
   products: Product[],
   productCount = products.length,
 ): Schemas['RecentStockAlerts'] => ({
-  checked_at: NOW,
+  next_since: NOW,
   product_count: productCount,
   latest_products: products,
 });

@@ -21,6 +21,8 @@ from tendero.catalog.restock import SALES_WINDOW_DAYS
 from tendero.core.pagination import PAGE_SIZE, SearchQuerySet
 from tendero.core.text import build_terms_condition, normalize_text
 
+ALERT_CHECK_OVERLAP = timedelta(minutes=1)
+
 
 def list_categories_with_counts(business: Business) -> QuerySet[Category]:
     return Category.objects.filter(business=business).annotate(product_count=Count("products")).order_by("sort", "id")
@@ -81,11 +83,16 @@ def list_stock_alerts(business: Business) -> QuerySet[Product]:
 
 
 def get_recent_stock_alerts(*, business: Business, since: datetime | None = None) -> dict[str, Any]:
-    """Return the alerts that started after `since`, and the `checked_at` value to pass as the next `since`."""
-    checked_at = timezone.now()
-    products = Product.objects.filter(business=business, alert_started_at__gt=since or checked_at)
+    """Return the alerts that started after `since`, and the `since` of the next call.
+
+    An alert becomes visible when its transaction commits, after `alert_started_at`. So consecutive calls overlap, and
+    the caller ignores the alerts that it already has.
+    """
+    now = timezone.now()
+    start_time = min(since or now, now)
+    products = Product.objects.filter(business=business, alert_started_at__gt=start_time)
     return {
-        "checked_at": checked_at,
+        "next_since": max(start_time, now - ALERT_CHECK_OVERLAP),
         "product_count": products.count(),
         "latest_products": products.order_by("-alert_started_at", "id")[:PAGE_SIZE],
     }

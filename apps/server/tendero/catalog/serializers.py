@@ -127,7 +127,7 @@ class RecentStockAlertsQuerySerializer(Serializer):
 
 
 class RecentStockAlertsSerializer(Serializer):
-    checked_at = serializers.DateTimeField()
+    next_since = serializers.DateTimeField(help_text="The `since` of the next request, which may repeat an alert.")
     product_count = serializers.IntegerField()
     latest_products = ProductSerializer(many=True)
 

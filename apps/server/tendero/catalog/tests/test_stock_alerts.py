@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from tendero.catalog.selectors import ALERT_CHECK_OVERLAP
 from tendero.catalog.tests.requests import adjust_stock, create_product, get_product, update_product
 from tendero.orders.tests.requests import place_order_at
 from tendero.testing.clients import create_staff_client
@@ -77,12 +78,29 @@ def test_product_created_without_stock_starts_no_alert(owner_client):
 
 def test_recent_alerts_are_those_started_since_the_last_check(business, owner_client, product):
     adjust_stock(owner_client, ProductFactory(business=business), -10)
-    checked_at = get_recent_alerts(owner_client)["checked_at"]
+    next_since = get_recent_alerts(owner_client)["next_since"]
     adjust_stock(owner_client, product, -6)
 
-    alerts = get_recent_alerts(owner_client, since=checked_at)
+    alerts = get_recent_alerts(owner_client, since=next_since)
 
     assert (alerts["product_count"], [row["name"] for row in alerts["latest_products"]]) == (1, ["Cola"])
+
+
+def test_alert_that_commits_after_a_check_is_in_the_next_check(owner_client, product, time_machine):
+    alert_start_time = timezone.now()
+    next_since = get_recent_alerts(owner_client, since="2020-01-01T00:00Z")["next_since"]
+    time_machine.move_to(alert_start_time, tick=False)
+    adjust_stock(owner_client, product, -6)
+
+    assert get_recent_alerts(owner_client, since=next_since)["product_count"] == 1
+
+
+def test_alert_is_not_repeated_after_the_overlap(owner_client, product, time_machine):
+    adjust_stock(owner_client, product, -6)
+    time_machine.move_to(timezone.now() + 2 * ALERT_CHECK_OVERLAP)
+    next_since = get_recent_alerts(owner_client, since="2020-01-01T00:00Z")["next_since"]
+
+    assert get_recent_alerts(owner_client, since=next_since)["product_count"] == 0
 
 
 def test_first_check_reports_no_recent_alerts(owner_client, product):
