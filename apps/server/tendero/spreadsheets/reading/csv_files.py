@@ -1,16 +1,17 @@
 import csv
-import math
 import re
 from collections.abc import Iterator
 from io import StringIO
 from itertools import islice
 
-from charset_normalizer import from_bytes
+from bs4 import UnicodeDammit
 
 from tendero.core.errors import FieldError
 from tendero.spreadsheets.reading import tables
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODINGS = ["utf-8", "windows-1252"]
+# These are recognized by their byte-order mark only.
+UTF_16_ENCODINGS = ["utf-16le", "utf-16be"]
 # The comma is last so that it loses a tie: in "Café;3,50" it is a decimal mark.
 DELIMITERS = "\t;|,"
 DELIMITER_DECLARATION = re.compile(rf'"?sep=([{DELIMITERS}])[^\r\n]*(?:\r\n|\r|\n)', re.IGNORECASE)
@@ -29,12 +30,12 @@ def read_csv(content: bytes) -> tables.Table:
 
 
 def _decode_text(content: bytes) -> str:
-    """The library ranks by resemblance to prose, which misreads short lists of names, so ENCODINGS sets the order."""
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False)
-    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None or "\0" in str(match):
+    decoded = UnicodeDammit(content, user_encodings=ENCODINGS)
+    text = decoded.unicode_markup or ""
+    is_exact = decoded.original_encoding in ENCODINGS + UTF_16_ENCODINGS and not decoded.contains_replacement_characters
+    if (text and not is_exact) or "\0" in text:
         raise tables.UnsupportedFileError
-    return str(match)
+    return text
 
 
 def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:

@@ -19,6 +19,12 @@ def test_encoding_makes_no_difference(owner_client, name, encoding):
     assert list_new_values(preview, "name") == [name]
 
 
+def test_byte_order_mark_before_a_delimiter_declaration_is_ignored(owner_client):
+    preview = preview_csv(owner_client, "sep=;", "Name;Price", "Tea;free", encoding="utf-8-sig")
+
+    assert list_problems(preview) == [("B2", "invalid_number")]
+
+
 @pytest.mark.parametrize("delimiter", [",", ";", "\t", "|"])
 def test_delimiter_makes_no_difference(owner_client, delimiter):
     preview = preview_csv(owner_client, f"Name{delimiter}Price", f'"Salt, fine; 1 kg"{delimiter}2')

@@ -40,7 +40,7 @@ def test_file_over_the_column_limit_is_refused(owner_client):
     assert get_refusal_code(owner_client, content) == "too_many_columns"
 
 
-@pytest.mark.parametrize("content", [b"", b"\r\n", b"Name,Price\r\n"])
+@pytest.mark.parametrize("content", [b"", b"\xef\xbb\xbf", b"\r\n", b"Name,Price\r\n"])
 def test_file_without_products_is_refused(owner_client, content):
     assert get_refusal_code(owner_client, content) == "empty"
 
@@ -51,8 +51,10 @@ def test_file_without_products_is_refused(owner_client, content):
         ("products.pdf", b"%PDF-1.7\n1 0 obj"),
         ("truncated.xlsx", b"PK\x03\x04\x14"),
         ("encrypted.xlsx", b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(512)),
+        ("truncated.csv", "Name,Price".encode("utf-16")[:-1]),
+        ("products.csv", "Name,Price\nコーヒー,300".encode("shift-jis")),
     ],
-    ids=["other_format", "truncated", "encrypted"],
+    ids=["other_format", "truncated", "encrypted", "truncated_utf_16", "other_encoding"],
 )
 def test_unreadable_file_is_refused(owner_client, file_name, content):
     assert get_refusal_code(owner_client, content, file_name) == "unsupported_file"
