@@ -76,6 +76,14 @@ def test_customer_lists_only_their_own_orders(business, customer_client, product
     assert list_values(customer_client, "/storefront/orders", "number") == [3, 1]
 
 
+def test_listed_orders_equal_the_placed_orders(business, customer_client, product):
+    other_product = ProductFactory(business=business)
+    first_order = place_order(customer_client, (other_product, 2), (product, 3), notes="Ring twice").json()
+    second_order = place_order(customer_client, (product, 1), delivery_address="Calle Larga 7").json()
+
+    assert list_rows(customer_client, "/storefront/orders") == [second_order, first_order]
+
+
 def test_customer_sees_the_current_status(owner_client, customer_client, product):
     order_id = place_order(customer_client, (product, 1)).json()["id"]
 
