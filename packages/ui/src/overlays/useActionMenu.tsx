@@ -1,8 +1,9 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '../content/Icon';
+import type { IconName } from '../content/Icon';
 import { radius, spacing } from '../theme/dimensions';
 import { useColors } from '../theme/paperTheme';
 import { textVariants } from '../theme/typography';
@@ -37,8 +38,15 @@ export const useActionMenu = () => {
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: options.flatMap((option, index) => (option.isDestructive ? [index] : [])),
         disabledButtonIndices: options.flatMap((option, index) => (option.isDisabled ? [index] : [])),
+        // An open menu keeps its colours when the theme changes, and Icon would not.
         icons: options.map(({ label, icon, isDestructive }) => (
-          <Icon key={label} name={icon} color={isDestructive ? 'error' : 'primary'} />
+          <MaterialDesignIcons
+            key={label}
+            name={icon}
+            size={24}
+            color={isDestructive ? colors.error : colors.primary}
+            aria-hidden
+          />
         )),
         destructiveColor: colors.error,
         textStyle: { ...textVariants.body, color: colors.onSurface },
