@@ -3,7 +3,7 @@
 from tendero.accounts.models import Language
 
 ENGLISH_AND_SPANISH_TEXTS = {
-    "tagline": ("Run your store from your phone.", "Administra tu tienda desde tu teléfono."),
+    "tagline": ("Run your store from your phone.", "Maneja tu tienda desde tu teléfono."),
     "greeting": ("Hi {name},", "Hola, {name}:"),
     "link_fallback": ("If the button does not work, open this link:", "Si el botón no funciona, abre este enlace:"),
     # Set-password email
