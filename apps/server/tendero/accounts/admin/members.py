@@ -1,11 +1,13 @@
+from typing import Any
+
 from django import forms
 from django.contrib import admin
 from django.contrib.admin.widgets import AdminEmailInputWidget
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
 
 from tendero.accounts.admin.base import ServiceAdmin, ServiceForm
-from tendero.accounts.models import Member, Permission
+from tendero.accounts.models import Business, Member, Permission, Role
 from tendero.accounts.services.members import add_member, remove_member, update_member
 
 
@@ -21,7 +23,20 @@ class MemberForm(ServiceForm):
         fields = ("role", "permissions")
 
 
+class BusinessChoiceField(forms.ModelChoiceField[Business]):
+    """Labels each business with an owner's email, because two businesses may have the same name."""
+
+    def __init__(self) -> None:
+        owners = Member.objects.filter(business=OuterRef("id"), role=Role.OWNER, active=True)
+        owner_email = Subquery(owners.order_by("account__email").values("account__email")[:1])
+        super().__init__(Business.objects.annotate(owner_email=owner_email).order_by("name", "owner_email"))
+
+    def label_from_instance(self, obj: Any) -> str:
+        return f"{obj.name} ({obj.owner_email})"
+
+
 class NewMemberForm(MemberForm):
+    business = BusinessChoiceField()
     email = forms.EmailField(widget=AdminEmailInputWidget, help_text="An enabled account that belongs to no business.")
 
     class Meta:
@@ -32,7 +47,6 @@ class NewMemberForm(MemberForm):
 class MemberAdmin(ServiceAdmin[Member]):
     add_form = NewMemberForm
     form = MemberForm
-    autocomplete_fields = ("business",)
     readonly_fields = ("account", "business")
     list_display = ("display_name", "account", "business", "role", "get_permission_names")
     list_filter = ("role",)

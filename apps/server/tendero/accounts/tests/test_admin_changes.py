@@ -126,6 +126,10 @@ def test_member_list_can_be_limited_to_one_business(admin_browser, owner):
     assert list(response.context["cl"].result_list) == [owner]
 
 
+def test_new_member_form_labels_a_business_with_its_owner(admin_browser, business, owner):
+    assertContains(admin_browser.get("/admin/accounts/member/add/"), f"{business.name} ({owner.account.email})")
+
+
 def test_member_is_added_with_permissions(admin_browser, business, account):
     values = {"business": business.id, "email": account.email, "role": "staff", "permissions": ["stock", "orders"]}
 

@@ -59,6 +59,10 @@ html:root {
   color: var(--body-fg);
 }
 
+div.breadcrumbs a {
+  text-decoration: underline;
+}
+
 .button,
 .object-tools a,
 input[type='submit'],
