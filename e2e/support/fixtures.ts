@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { test as baseTest, expect, type FileChooser, type Page } from '@playwright/test';
 
+import { trackRequests } from './network';
 import { createStore, type Store } from './server';
 import { API_URL } from './stack';
 
@@ -42,9 +43,10 @@ export const openApp = async (page: Page, session: object) => {
 
 /** Also waits for the socket and the first requests, so that only a live event can report a later change. */
 export const openConnectedApp = async (page: Page, session: object) => {
+  const waitUntilIdle = trackRequests(page);
   await openApp(page, session);
   await page.waitForFunction(() => window.simulatedDevice.socket?.readyState === WebSocket.OPEN);
-  await page.waitForLoadState('networkidle');
+  await waitUntilIdle();
 };
 
 /** A sheet or a menu follows its screen in the page, so the last match is the one on top. */
