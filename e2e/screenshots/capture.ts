@@ -40,15 +40,21 @@ const captureScreen = async (page: Page, language: string, name: string) => {
       await page.evaluate(
         () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 }))),
       );
-      const directory = path.join(OUTPUT_DIRECTORY, 'screenshots', `${language}-${colorScheme}-${viewport.width}`);
-      await page.screenshot({ path: path.join(directory, `${name}.png`), style: '.system-banner { display: none }' });
-      if (language === 'en' && viewport.width === 390) expect.soft(await findSeriousViolations(page), name).toEqual([]);
+      const variantName = `${language}-${colorScheme}-${viewport.width}`;
+      const directory = path.join(OUTPUT_DIRECTORY, 'screenshots', variantName);
+      await page.screenshot({
+        path: path.join(directory, `${name}.png`),
+        animations: 'disabled',
+        style: '.system-banner { display: none }',
+      });
+      expect.soft(await findSeriousViolations(page), `${variantName}/${name}`).toEqual([]);
     }
   }
 };
 
 interface Tour {
   page: Page;
+  language: string;
   texts: typeof en;
   capture: (name: string) => Promise<void>;
   pressButton: (name: string | RegExp) => Promise<void>;
@@ -64,6 +70,7 @@ export const defineTour = (title: string, runTour: (tour: Tour) => Promise<void>
         test.setTimeout(600_000);
         await runTour({
           page,
+          language,
           texts,
           capture: (name) => captureScreen(page, language, name),
           pressButton: (name) => getButton(page, name).click(),
