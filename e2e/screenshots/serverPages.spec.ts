@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { defineTour } from './capture';
 import { runPython } from '../../dev/scripts/processes';
-import { test } from '../support/fixtures';
 import { createStore } from '../support/server';
 import { API_URL, DATA_DIRECTORY, SERVER_ENVIRONMENT } from '../support/stack';
 
@@ -60,7 +59,6 @@ defineTour('password pages', async ({ page, language, capture }) => {
 });
 
 defineTour('admin', async ({ page, language, capture }) => {
-  test.skip(language !== 'en', 'The admin has English text only.');
   const { email, password } = createAdministrator();
   await page.goto(`${API_URL}/admin/`);
   await capture('admin-sign-in');
