@@ -23,7 +23,7 @@ from tendero.customers.models import Customer
 from tendero.customers.services import create_customer, update_customer
 from tendero.orders.serializers import NewOrderSerializer
 from tendero.orders.services.placement import place_customer_order
-from tendero.storefront import selectors, serializers
+from tendero.storefront import serializers
 from tendero.storefront.authentication import CustomerTokenAuthentication, IsCustomer
 
 WRONG_CODE_LIMIT = RateLimit("wrong invitation codes per address", max_count=20, window=timedelta(minutes=1))
@@ -93,8 +93,8 @@ class ProductViewSet(StorefrontViewSet):
 class OrderViewSet(StorefrontViewSet):
     @extend_schema(responses=serializers.StorefrontOrderSerializer(many=True))
     def list(self, request: Request) -> Response:
-        orders = selectors.attach_items(self.paginate_queryset(selectors.list_own_orders(self.customer)) or [])
-        return self.get_paginated_response(serializers.StorefrontOrderSerializer(orders, many=True).data)
+        orders = self.customer.orders.prefetch_related("items").order_by("-created_at", "-number")
+        return self.build_page_response(orders, serializers.StorefrontOrderSerializer)
 
     @extend_schema(request=NewOrderSerializer, responses={201: serializers.StorefrontOrderSerializer})
     @idempotent
