@@ -1,5 +1,6 @@
 import { defineTour } from './capture';
 import { getButton, openApp, openTab } from '../support/fixtures';
+import { trackRequests } from '../support/network';
 import { createStore } from '../support/server';
 
 const LONG_PRODUCT_NAME = 'Refrigeradora de acero inoxidable con dispensador de agua y hielo, 2 puertas XXL';
@@ -40,10 +41,11 @@ defineTour('loading and errors', async ({ page, texts, capture, openDemoStore })
 });
 
 defineTour('offline', async ({ page, texts, capture, pressButton, openDemoStore }) => {
+  const waitUntilIdle = trackRequests(page);
   await openDemoStore();
   await openTab(page, texts.tabs.Catalog);
   await getButton(page, /^Avocado/).waitFor();
-  await page.waitForLoadState('networkidle');
+  await waitUntilIdle();
   await page.context().setOffline(true);
   await capture('offline-catalog');
   await pressButton(/^Avocado/);
