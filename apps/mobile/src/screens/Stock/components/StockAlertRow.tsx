@@ -42,7 +42,7 @@ export const StockAlertRow = ({ alert, hasDivider, onAdjustPress }: StockAlertRo
             label={t('stockAlerts.left', { count: stock, stock: formatNumber(stock) })}
           />
           {durationText && <SecondaryText>{durationText}</SecondaryText>}
-          <SecondaryText>{salesText}</SecondaryText>
+          <SecondaryText style={durationText ? styles.secondLine : undefined}>{salesText}</SecondaryText>
         </Row>
       }
       action={
@@ -61,5 +61,6 @@ export const StockAlertRow = ({ alert, hasDivider, onAdjustPress }: StockAlertRo
 
 const styles = StyleSheet.create({
   details: { marginTop: 2 },
+  secondLine: { width: '100%' },
   button: { borderRadius: radius.pill },
 });
