@@ -7,7 +7,7 @@ import { getOrderRow, getOrderRows, getProductRow, getProductRows } from '../sup
 
 const getOfflineBanner = (page: Page) => page.getByRole('alert').filter({ hasText: 'Offline' });
 
-test('a cold start without the server shows the saved lists under the Offline banner', async ({ page, store }) => {
+test('a cold start without the server shows the cached lists under the Offline banner', async ({ page, store }) => {
   await store.addOrder();
   const socket = await interceptSocket(page);
   await openApp(page, store.session);
@@ -45,7 +45,7 @@ test('a hanging server counts as offline until it answers again', async ({ page,
   await expect(getButton(page, 'New sale')).toBeEnabled();
 });
 
-test('when the signal returns, missed orders load and live updates resume', async ({ page, store }) => {
+test('when the network reconnects, missed orders load and live updates resume', async ({ page, store }) => {
   const product = await store.addProduct();
   const customer = await store.addCustomer();
   await openConnectedApp(page, store.session);
@@ -87,7 +87,7 @@ test('an order in transit has its address offline without having been opened', a
   await expect(getText(page, 'Calle Larga 7')).toBeVisible();
 });
 
-test('status chips filter the saved orders offline', async ({ page, store }) => {
+test('status chips filter the cached orders offline', async ({ page, store }) => {
   await store.addOrder();
   await store.changeOrderStatus(await store.addOrder(), 'in_transit');
   await openApp(page, store.session);
@@ -99,7 +99,7 @@ test('status chips filter the saved orders offline', async ({ page, store }) => 
   await expect(getOrderRows(page)).toHaveText([/#2 /]);
 });
 
-test('search finds saved products offline', async ({ page, store }) => {
+test('search finds cached products offline', async ({ page, store }) => {
   for (const name of ['Café', 'Rice']) await store.addProduct({ name });
   await openApp(page, store.session);
   await waitUntilStored(page, 'Café');

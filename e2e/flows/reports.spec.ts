@@ -56,7 +56,7 @@ test('raising the price of a product from Below cost takes it off the list', asy
   await expect(getLabeledGroup(page, 'Below cost')).toContainText('None');
 });
 
-test('the export hands over a workbook named after the range', async ({ page, store }) => {
+test('the export downloads a workbook named after the range', async ({ page, store }) => {
   await store.addOrder();
   await openAppAtTab(page, store.session, 'Reports');
 

@@ -87,7 +87,7 @@ test('a lost permission closes its open screen and erases its data', async ({ pa
   await expect.poll(() => readStorage(page)).not.toContain('José Muñoz');
 });
 
-test('a write whose permission was lost on its way is refused with a message', async ({ page, store }) => {
+test('a write whose permission was revoked during the request is refused with a message', async ({ page, store }) => {
   await store.addOrder();
   const staff = await store.addStaff(['orders']);
   const releaseRequests = await holdRequests(page, '**/status');

@@ -108,7 +108,7 @@ describe('a new order', () => {
     expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
   });
 
-  it('has its badge when the signal dropped before the first orders loaded', async () => {
+  it('has its badge when the network disconnected before the first orders loaded', async () => {
     const app = await launchApp({ 'GET /orders': withholdResponse });
     await app.setConnected(false);
     app.server.setResponses({ 'GET /orders': buildPage([buildOrder(newOrder), ...orders]) });
@@ -117,7 +117,7 @@ describe('a new order', () => {
     expect(getOrdersTab()).toHaveAccessibleName('Orders, 1 new');
   });
 
-  it('has its badge when the saved lists have expired', async () => {
+  it('has its badge when the persisted cache has expired', async () => {
     const app = await launchStore();
     await app.terminate();
     jest.setSystemTime(Date.now() + CACHE_MAX_AGE_MS);
